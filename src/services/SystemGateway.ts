@@ -1,0 +1,23 @@
+import type { RegionalSettings } from '@/types/time'
+
+export interface Confirmation {
+  title: string
+  message: string
+  /** Labels the destructive choice. */
+  confirmLabel: string
+  cancelLabel: string
+}
+
+export interface SystemGateway {
+  /** Selects platform-specific help text. */
+  platform: 'ios' | 'android'
+  getRegionalSettings(): RegionalSettings
+  /** True when `Date` still uses a time zone that the device has left. */
+  isTimeZoneStale(): boolean
+  /** Restarts the JavaScript runtime. Unsaved input is lost. */
+  restart(): void
+  /** Opens this app's page in the system settings. */
+  openSettings(): Promise<void>
+  /** Shows a system alert, and resolves with true if the user confirms. */
+  confirm(confirmation: Confirmation): Promise<boolean>
+}

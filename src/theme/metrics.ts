@@ -1,0 +1,12 @@
+export const spacing = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 }
+
+export const radii = { control: 8, card: 12, sheet: 24, pill: 999 }
+
+export const MIN_TOUCH_SIZE = 44
+
+/** Forms and sheets are centred at this width on tablets. */
+export const MAX_CONTENT_WIDTH = 560
+
+export const PRESSED_OPACITY = 0.6
+
+export const DISABLED_OPACITY = 0.4

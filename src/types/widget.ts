@@ -1,0 +1,5 @@
+import type { Mode } from './mode'
+
+export interface WidgetRecord {
+  mode: Mode
+}

@@ -1,0 +1,18 @@
+import { addDays } from 'date-fns/addDays'
+import { lightFormat } from 'date-fns/lightFormat'
+import type { DateKey } from '@/types/time'
+
+/** Returns the local date that contains `time`. */
+export const toDateKey = (time: number | Date): DateKey => lightFormat(time, 'yyyy-MM-dd')
+
+/**
+ * Returns `hour` o'clock on `date` in the local zone. `hour` may exceed 23. An hour that daylight
+ * saving skips resolves to the first instant after the gap.
+ */
+export const parseDateKey = (date: DateKey, hour = 0): Date => {
+  const [year, month, day] = date.split('-').map(Number)
+  return new Date(year, month - 1, day, hour)
+}
+
+export const addDaysToDateKey = (date: DateKey, dayCount: number): DateKey =>
+  toDateKey(addDays(parseDateKey(date, 12), dayCount))
