@@ -12,6 +12,10 @@ export interface LayoutStyle {
   fontScale: number
   showsScale: boolean
   showsStartTimes: boolean
+  /** False leaves no room for names, so that the drawing fills the viewport. */
+  showsLabels: boolean
+  /** True keeps room for the time beside the now tick. */
+  showsNowBadge: boolean
 }
 
 export interface TimelineLayoutInput {
@@ -37,7 +41,10 @@ export interface PlacedEvent extends Point {
   event: TimelineEvent
   startFraction: number
   endFraction: number
+  /** 0 for an event that a bar represents. */
   radius: number
+  /** Width of the background-coloured ring outside `radius`; 0 for a stacked dot. */
+  outlineWidth: number
   /** Empty for an event without a tail. */
   tailPoints: readonly Point[]
   labelSide: 'left' | 'right'
@@ -74,8 +81,14 @@ export interface PlacedBar extends Segment {
 
 /** All coordinates are points in the viewport. */
 export interface TimelineLayout {
+  viewport: Size
+  style: LayoutStyle
+  reservedRects: readonly Rect[]
   /** Evenly spaced. */
   line: readonly Point[]
+  /** At most `style.lineWidth`: the line is thinner beside small dots. */
+  lineWidth: number
+  /** In the order of the input. */
   events: readonly PlacedEvent[]
   /** Not empty only when bars replace dots; then only labelled events have a visible dot. */
   bars: readonly PlacedBar[]
@@ -88,4 +101,11 @@ export interface NowMarker {
   tick: Segment
   /** Where the time is shown; null when every position would cover a name. */
   badgeRect: Rect | null
+}
+
+export interface LineEnds {
+  /** `radius` is measured to the middle of the ring's stroke. */
+  startRing: Point & { radius: number; strokeWidth: number }
+  /** An open polyline (barb, tip, barb), stroked like the line. */
+  arrowhead: readonly Point[]
 }
