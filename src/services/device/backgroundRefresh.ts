@@ -1,0 +1,31 @@
+import { AppState } from 'react-native'
+import type { SystemGateway } from '@/services/SystemGateway'
+import widgetsModule from '@/specs/NativeMeanderWidgets'
+
+/** The headless task that both native projects start. */
+export const BACKGROUND_REFRESH_TASK = 'RefreshWidgetSnapshots'
+
+/**
+ * Runs `refreshSnapshots` and reports its outcome to the system. It never rejects, because React
+ * Native keeps a rejected headless task running until its timeout.
+ *
+ * With a stale time zone, periods and time labels would be those of the previous zone. The task
+ * then fails without writing, and restarts the runtime so that the next attempt is correct. In the
+ * foreground the app chooses the moment to restart.
+ */
+export const runBackgroundRefresh = async (
+  system: SystemGateway,
+  refreshSnapshots: () => Promise<unknown>,
+): Promise<void> => {
+  if (system.isTimeZoneStale()) {
+    widgetsModule.finishBackgroundRefresh(false)
+    if (AppState.currentState === 'background') system.restart()
+    return
+  }
+  try {
+    await refreshSnapshots()
+    widgetsModule.finishBackgroundRefresh(true)
+  } catch {
+    widgetsModule.finishBackgroundRefresh(false)
+  }
+}
