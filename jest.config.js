@@ -4,6 +4,8 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   '@gorhom',
   'expo-checkbox',
+  'react-error-boundary',
+  'standard-navigation',
   'lucide-react-native',
 ]
 
@@ -13,6 +15,7 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testMatch: ['**/*.test.ts?(x)'],
   testEnvironment: '<rootDir>/test/jest/environment.js',
+  clearMocks: true,
   testTimeout: 60_000,
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/jest/setup.ts'],

@@ -1,3 +1,4 @@
+import type { HostInstance } from 'react-native'
 import type { RegionalSettings } from '@/types/time'
 
 export interface Confirmation {
@@ -18,6 +19,8 @@ export interface SystemGateway {
   restart(): void
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>
+  /** Moves VoiceOver or TalkBack focus to `view`, once a closing sheet has left the screen. */
+  moveAccessibilityFocus(view: HostInstance): void
   /** Shows a system alert, and resolves with true if the user confirms. */
   confirm(confirmation: Confirmation): Promise<boolean>
 }

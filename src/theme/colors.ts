@@ -29,6 +29,7 @@ export const lightColors = {
   inverseAccent: '#2EBDFF',
   switchThumb: '#FFFFFF',
   widgetBackground: '#FFFFFF',
+  widgetHeader: '#D70015',
   shadow: '#0000001F',
 }
 
@@ -65,6 +66,7 @@ export const darkColors: Colors = {
   inverseAccent: '#0074B0',
   switchThumb: '#FFFFFF',
   widgetBackground: '#1C1C1E',
+  widgetHeader: '#FF453A',
   shadow: '#00000066',
 }
 

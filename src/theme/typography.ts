@@ -9,6 +9,9 @@ export const fonts = {
 
 export const MAX_FONT_SCALE = 2
 
+/** Navigation bars scale less, as the system’s own do, to leave room for content. */
+export const BAR_MAX_FONT_SCALE = 1.3
+
 export const textStyles = {
   display: { fontFamily: fonts.extraBold, fontSize: 34, lineHeight: 39 },
   title: { fontFamily: fonts.extraBold, fontSize: 28, lineHeight: 34 },
@@ -17,6 +20,7 @@ export const textStyles = {
   bodyStrong: { fontFamily: fonts.semiBold, fontSize: 17, lineHeight: 22 },
   callout: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 20 },
   subtitle: { fontFamily: fonts.semiBold, fontSize: 15, lineHeight: 20 },
+  segment: { fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 18 },
   footnote: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   /** Event names. */
   label: { fontFamily: fonts.semiBold, fontSize: 13, lineHeight: 16 },

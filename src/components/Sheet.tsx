@@ -1,0 +1,145 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet'
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useMemo,
+  useRef,
+  type PropsWithChildren,
+} from 'react'
+import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { Easing } from 'react-native-reanimated'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useServices } from '@/store/appContext'
+import { MAX_CONTENT_WIDTH, radii, spacing } from '@/theme/metrics'
+import { ENTRY_SPRING, EXIT_DURATION_MS } from '@/theme/motion'
+import { useColors } from '@/theme/useColors'
+import { CardColorContext } from './Card'
+import { focusOrigin } from './focusOrigin'
+
+const EXIT_ANIMATION = { duration: EXIT_DURATION_MS, easing: Easing.out(Easing.cubic) }
+
+const CloseSheetContext = createContext(() => {})
+
+/** Returns a function that slides the enclosing sheet away and then calls its `onClose`. */
+export const useCloseSheet = (): (() => void) => useContext(CloseSheetContext)
+
+const Backdrop = (props: BottomSheetBackdropProps) => (
+  <BottomSheetBackdrop
+    {...props}
+    appearsOnIndex={0}
+    disappearsOnIndex={-1}
+    opacity={0.4}
+    accessibilityLabel="Close"
+    accessibilityHint="Closes the sheet"
+  />
+)
+
+const Background = ({ style }: BottomSheetBackgroundProps) => {
+  const colors = useColors()
+  return <View style={[style, styles.background, { backgroundColor: colors.sheetBackground }]} />
+}
+
+const Handle = () => {
+  const colors = useColors()
+  return (
+    <View style={styles.handle}>
+      <View style={[styles.handleIndicator, { backgroundColor: colors.separator }]} />
+    </View>
+  )
+}
+
+const useFocusReturn = () => {
+  const { system } = useServices()
+  useEffect(() => {
+    const origin = focusOrigin.current
+    return () => {
+      if (origin) system.moveAccessibilityFocus(origin)
+    }
+  }, [system])
+}
+
+interface SheetProps extends PropsWithChildren {
+  accessibilityLabel: string
+  /** Called once the sheet has left the screen. The parent then unmounts it. */
+  onClose: () => void
+  /** A fixed height, for a virtualised list. By default the sheet fits its `SheetContent`. */
+  height?: `${number}%`
+  /** Leaves vertical drags to the content, for wheel pickers. */
+  hasDraggableContent?: boolean
+}
+
+/** Opens when mounted. `Modal` confines screen-reader focus and receives Android's back button. */
+export const Sheet = ({
+  accessibilityLabel,
+  onClose,
+  height,
+  hasDraggableContent,
+  children,
+}: SheetProps) => {
+  const sheetRef = useRef<BottomSheet>(null)
+  const insets = useSafeAreaInsets()
+  const { width } = useWindowDimensions()
+  const closeSheet = useCallback(() => sheetRef.current?.forceClose(EXIT_ANIMATION), [])
+  const snapPoints = useMemo(() => (height ? [height] : undefined), [height])
+  useFocusReturn()
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={accessibilityLabel}
+      onRequestClose={closeSheet}>
+      <GestureHandlerRootView style={styles.root} onAccessibilityEscape={closeSheet}>
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={ENTRY_SPRING}
+          backdropComponent={Backdrop}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+          enablePanDownToClose
+          enableContentPanningGesture={!hasDraggableContent}
+          enableDynamicSizing={!height}
+          snapPoints={snapPoints}
+          topInset={insets.top + spacing.sm}
+          style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
+          onClose={onClose}>
+          <CloseSheetContext value={closeSheet}>
+            <CardColorContext value="sheetCard">{children}</CardColorContext>
+          </CloseSheetContext>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Modal>
+  )
+}
+
+/** The padded, scrollable body of a sheet that fits its content. */
+export const SheetContent = ({ children }: PropsWithChildren) => {
+  const insets = useSafeAreaInsets()
+  return (
+    <BottomSheetScrollView alwaysBounceVertical={false}>
+      <View style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}>
+        {children}
+      </View>
+    </BottomSheetScrollView>
+  )
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+  background: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  handle: { alignItems: 'center', paddingVertical: spacing.sm },
+  handleIndicator: { width: 36, height: 5, borderRadius: radii.pill },
+  content: { gap: spacing.md, paddingHorizontal: spacing.md },
+})

@@ -1,0 +1,61 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { useEffect, type ReactElement } from 'react'
+import { useColorScheme } from 'react-native'
+import { CreateEventScreen } from '@/screens/CreateEventScreen'
+import { DrawScreen } from '@/screens/DrawScreen'
+import { OnboardingScreen } from '@/screens/OnboardingScreen'
+import { SettingsScreen } from '@/screens/SettingsScreen'
+import { TimelineScreen } from '@/screens/TimelineScreen'
+import { useAppStores, useServices } from '@/store/appContext'
+import { startSystemSync } from '@/store/startSystemSync'
+import type { RootRoutes } from '@/types/navigation'
+import { TabLayout } from './TabLayout'
+import { useTimelineLinks } from './useTimelineLinks'
+
+const Stack = createNativeStackNavigator<RootRoutes>()
+
+const renderTabLayout = ({ children }: { children: ReactElement }) => (
+  <TabLayout>{children}</TabLayout>
+)
+
+export const RootNavigator = () => {
+  const services = useServices()
+  const stores = useAppStores()
+  const navigation = useNavigationContainerRef<RootRoutes>()
+  const theme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme
+  const initialRouteName = stores.settings.getState().settings.onboarded ? 'Timeline' : 'Onboarding'
+
+  useEffect(() => startSystemSync(stores, services.calendar), [stores, services])
+  useTimelineLinks(navigation)
+
+  return (
+    <NavigationContainer ref={navigation} theme={theme}>
+      <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        <Stack.Group
+          screenLayout={renderTabLayout}
+          screenOptions={{ animation: 'none', gestureEnabled: false }}>
+          <Stack.Screen name="Timeline" component={TimelineScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+        </Stack.Group>
+        {/* The back gesture would take strokes that start near an edge. */}
+        <Stack.Screen
+          name="Draw"
+          component={DrawScreen}
+          options={{ animation: 'fade', gestureEnabled: false }}
+        />
+        <Stack.Screen
+          name="CreateEvent"
+          component={CreateEventScreen}
+          options={{ presentation: 'modal' }}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}

@@ -1,0 +1,8 @@
+import { AppText } from '@/components/AppText'
+import { Screen } from '@/components/Screen'
+
+export const TimelineScreen = () => (
+  <Screen>
+    <AppText role="heading">Meander</AppText>
+  </Screen>
+)

@@ -1,0 +1,15 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+import type { Mode } from './mode'
+
+export type RootRoutes = {
+  Onboarding: undefined
+  /** `linkOpenedAt` changes each time that a link opens the screen. */
+  Timeline: { linkOpenedAt: number } | undefined
+  Settings: undefined
+  Draw: { mode: Mode }
+  /** `start` is in epoch milliseconds; by default it follows from the selected date. */
+  CreateEvent: { start: number } | undefined
+  WidgetPreview: undefined
+}
+
+export type ScreenProps<Route extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Route>

@@ -1,0 +1,48 @@
+import type { CalendarRef } from '@/types/calendar'
+import type { CalendarSelection } from '@/types/settings'
+
+export const SELECT_ALL_CALENDARS: CalendarSelection = {
+  selectedCalendarIds: [],
+  selectedCalendarIdentities: [],
+}
+
+export const createSelection = (calendars: readonly CalendarRef[]): CalendarSelection => ({
+  selectedCalendarIds: calendars.map(calendar => calendar.id),
+  selectedCalendarIdentities: calendars.map(({ id, title, sourceName }) => ({
+    id,
+    title,
+    sourceName,
+  })),
+})
+
+/** Matches by id, and by account and title for a selected id that no longer exists. */
+export const getSelectedCalendars = (
+  calendars: readonly CalendarRef[],
+  selection: CalendarSelection,
+): readonly CalendarRef[] => {
+  if (selection.selectedCalendarIds.length === 0) return calendars
+  const missingIdentities = selection.selectedCalendarIdentities.filter(
+    identity => !calendars.some(calendar => calendar.id === identity.id),
+  )
+  return calendars.filter(
+    calendar =>
+      selection.selectedCalendarIds.includes(calendar.id) ||
+      missingIdentities.some(
+        ({ title, sourceName }) => title === calendar.title && sourceName === calendar.sourceName,
+      ),
+  )
+}
+
+/**
+ * Drops deleted calendars from `selection` and records changed ids and names. The selection is kept
+ * when none of its calendars remains, because an empty one would reveal the unticked calendars.
+ */
+export const reconcileSelection = (
+  calendars: readonly CalendarRef[],
+  { selectedCalendarIds, selectedCalendarIdentities }: CalendarSelection,
+): CalendarSelection => {
+  const selection = { selectedCalendarIds, selectedCalendarIdentities }
+  if (selectedCalendarIds.length === 0) return selection
+  const remainingCalendars = getSelectedCalendars(calendars, selection)
+  return remainingCalendars.length > 0 ? createSelection(remainingCalendars) : selection
+}

@@ -1,0 +1,5 @@
+import type { ScreenState } from './screenState'
+
+export const DRAW_STATES: ScreenState[] = [
+  { name: 'onboarding', seed: { settings: { onboarded: false } } },
+]
