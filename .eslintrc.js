@@ -72,9 +72,13 @@ module.exports = {
         // Event text must never reach a log, and the app makes no network call.
         'no-console': 'error',
         'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket'],
-        'no-restricted-imports': [
+        '@typescript-eslint/no-restricted-imports': [
           'error',
-          { name: 'lucide-react-native', message: 'Import from lucide-react-native/icons/<name>.' },
+          {
+            name: 'lucide-react-native',
+            allowTypeImports: true,
+            message: 'Import from lucide-react-native/icons/<name>.',
+          },
           {
             name: 'date-fns',
             message: 'Import from date-fns/<function>; Metro does not tree-shake.',
