@@ -1,9 +1,9 @@
 import { darkColors, lightColors, type Colors } from './colors'
 
 /** The native widgets define the same values, and are tested against them. */
-const createWidgetColors = (colors: Colors, widgetHeader: string) => ({
+const createWidgetColors = (colors: Colors) => ({
   widgetBackground: colors.widgetBackground,
-  widgetHeader,
+  widgetHeader: colors.widgetHeader,
   textPrimary: colors.textPrimary,
   textSecondary: colors.textSecondary,
   lineRemaining: colors.lineRemaining,
@@ -17,8 +17,8 @@ export type WidgetColors = ReturnType<typeof createWidgetColors>
 export const wallpaperColors = { background: '#245273', text: '#FFFFFF' }
 
 export const widgetColors = {
-  light: createWidgetColors(lightColors, lightColors.nowFill),
-  dark: createWidgetColors(darkColors, darkColors.nowTick),
+  light: createWidgetColors(lightColors),
+  dark: createWidgetColors(darkColors),
   monochrome: {
     widgetBackground: wallpaperColors.background,
     widgetHeader: '#FFFFFF',

@@ -1,0 +1,58 @@
+import type { Rect, Size } from '@/types/geometry'
+import type { WidgetLayout, WidgetText } from '@/types/widget'
+import { WIDGET_DIMENSIONS, type HomeWidgetSize } from '../widgetSizes'
+import { layOutHeaderRow } from './headerRow'
+import { FONT_SIZES, layOutLine } from './layOutLine'
+import type { Scene } from './types'
+
+/** Keeps the header and the note clear of the widget's rounded corners. */
+const TEXT_INSET = 14
+const ROW_HEIGHT = 16
+const HEADER_TOP = 10
+const NOTE_OFFSET = 28
+const NOTE_FONT_SIZE = 12
+const LINE_INSETS: Record<HomeWidgetSize, number> = { small: 7, medium: 8, large: 12 }
+
+const decodeTextRect = ({ rect: [x, y, width, height] }: WidgetText): Rect => ({
+  x,
+  y,
+  width,
+  height,
+})
+
+/** Returns `text` as the note in the bottom right corner of a home widget. */
+export const layOutNote = (text: string, { width, height }: Size): WidgetText => ({
+  text,
+  role: 'note',
+  fontSize: NOTE_FONT_SIZE,
+  rect: [TEXT_INSET, height - NOTE_OFFSET, width - 2 * TEXT_INSET, ROW_HEIGHT],
+  align: 'right',
+})
+
+export const layOutHomeWidget = (scene: Scene, size: HomeWidgetSize): WidgetLayout => {
+  const { width, height } = WIDGET_DIMENSIONS[size]
+  const inset = LINE_INSETS[size]
+  const headerRect = {
+    x: TEXT_INSET,
+    y: HEADER_TOP,
+    width: width - 2 * TEXT_INSET,
+    height: ROW_HEIGHT,
+  }
+  const headerRow = layOutHeaderRow(scene, headerRect, FONT_SIZES[size])
+  const notes = scene.note === null ? [] : [layOutNote(scene.note, { width, height })]
+  const layout = layOutLine(
+    scene,
+    size,
+    { x: inset, y: inset, width: width - 2 * inset, height: height - 2 * inset },
+    [
+      ...(headerRow.labels.length > 0 ? [headerRect] : headerRow.texts.map(decodeTextRect)),
+      ...notes.map(decodeTextRect),
+    ],
+  )
+  return {
+    ...layout,
+    dots: [...layout.dots, ...headerRow.dots],
+    labels: [...layout.labels, ...headerRow.labels],
+    texts: [...headerRow.texts, ...layout.texts, ...notes],
+  }
+}

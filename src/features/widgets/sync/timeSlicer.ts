@@ -1,0 +1,41 @@
+import type { Task } from '../record/types'
+
+/** React Native provides this global, but its type definitions omit it. */
+declare const performance: { now: () => number }
+
+/** With the longest step of a task added, a slice stays within 8 ms without a JIT. */
+const SLICE_BUDGET_MS = 2
+
+export interface TimeSlicer {
+  /** Pauses if the slice's budget is used up. Rejects once the update is superseded. */
+  checkpoint: () => Promise<void>
+  runTask: <Result>(task: Task<Result>) => Promise<Result>
+}
+
+export const waitForTimer = (): Promise<void> => new Promise(resolve => setTimeout(resolve, 0))
+
+/** `pause` must resolve in a later task of the event loop, so that input is handled in between. */
+export const createTimeSlicer = (
+  pause: () => Promise<void>,
+  isSuperseded: () => boolean,
+): TimeSlicer => {
+  let sliceStart = performance.now()
+
+  const checkpoint = async () => {
+    if (performance.now() - sliceStart >= SLICE_BUDGET_MS) {
+      await pause()
+      sliceStart = performance.now()
+    }
+    if (isSuperseded()) throw new Error('A newer widget update has superseded this one')
+  }
+
+  const runTask = async <Result>(task: Task<Result>): Promise<Result> => {
+    for (;;) {
+      await checkpoint()
+      const step = task.next()
+      if (step.done) return step.value
+    }
+  }
+
+  return { checkpoint, runTask }
+}
