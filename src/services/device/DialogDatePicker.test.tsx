@@ -22,8 +22,6 @@ const renderPicker = () => {
   return { props, calls, dialog: DateTimePickerAndroid.open.mock.lastCall[0] }
 }
 
-beforeEach(() => jest.clearAllMocks())
-
 test('opens with the clock format and the first weekday', () => {
   const { props, dialog } = renderPicker()
   expect(dialog).toMatchObject({

@@ -7,7 +7,6 @@ jest.mock('@/specs/NativeMeanderWidgets', () => ({ finishBackgroundRefresh: jest
 const createSystem = isStale => ({ isTimeZoneStale: () => isStale, restart: jest.fn() })
 
 beforeEach(() => {
-  jest.clearAllMocks()
   AppState.currentState = 'background'
 })
 

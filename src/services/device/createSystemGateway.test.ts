@@ -80,7 +80,7 @@ test.each([
   ['an unmounted', false, 0],
 ])('moveAccessibilityFocus handles %s view after a delay', (_name, isConnected, expectedCount) => {
   jest.useFakeTimers()
-  const sendEvent = jest.spyOn(AccessibilityInfo, 'sendAccessibilityEvent').mockClear()
+  const sendEvent = jest.spyOn(AccessibilityInfo, 'sendAccessibilityEvent')
   createSystemGateway().moveAccessibilityFocus({ isConnected })
   expect(sendEvent).not.toHaveBeenCalled()
   jest.runAllTimers()
