@@ -8,6 +8,12 @@ const MAX_INSTANT_TIME = Date.UTC(9999, 0, 1)
 /** The maximum distance, in points, between a polyline and its stored form. */
 const POLYLINE_TOLERANCE = 0.2
 
+/** Replaces each unpaired surrogate, which would make Swift reject the whole record. */
+export const encodeTitle = (title: string): string =>
+  title.replace(/[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g, match =>
+    match.length === 2 ? match : '\uFFFD',
+  )
+
 export const encodeInstant = (time: number): Instant =>
   `${new Date(Math.min(Math.max(time, 0), MAX_INSTANT_TIME)).toISOString().slice(0, 19)}Z`
 

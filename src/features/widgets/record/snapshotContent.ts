@@ -2,7 +2,7 @@ import { darkColors, lightColors } from '@/theme/colors'
 import { getVisibleColor } from '@/theme/contrast'
 import type { TimelineEvent } from '@/types/calendar'
 import type { StoredWidgetSnapshot, WidgetEvent, WidgetLayouts } from '@/types/widget'
-import { encodeInstant } from './encoding'
+import { encodeInstant, encodeTitle } from './encoding'
 import { layOutHomeWidget } from './homeLayout'
 import { layOutLockScreenWidget } from './lockScreenLayout'
 import { formatSpokenTime, formatSummary, formatTimeText } from './snapshotText'
@@ -14,7 +14,7 @@ export type SnapshotContent = Pick<
 >
 
 const encodeEvent = (event: TimelineEvent, scene: Scene): WidgetEvent => ({
-  title: event.title,
+  title: encodeTitle(event.title),
   color: event.color,
   lightColor: getVisibleColor(event.color, lightColors.widgetBackground),
   darkColor: getVisibleColor(event.color, darkColors.widgetBackground),
