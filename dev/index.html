@@ -7,6 +7,7 @@
     <title>Meander</title>
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="./preview.css" />
+    <link rel="stylesheet" href="./controls.css" />
   </head>
   <body>
     <div id="root"></div>

@@ -1,30 +1,35 @@
-import { StyleSheet, Switch, View } from 'react-native'
+import { Pressable, StyleSheet, Switch, View } from 'react-native'
 import { useColors } from '@/theme/useColors'
 import { FormRow } from './FormRow'
 
 interface SwitchRowProps {
   label: string
+  detail?: string
   value: boolean
   onChange: (value: boolean) => void
 }
 
-export const SwitchRow = ({ label, value, onChange }: SwitchRowProps) => {
+/** The whole row is a touch target; screen readers and keyboards use the switch itself. */
+export const SwitchRow = ({ label, detail, value, onChange }: SwitchRowProps) => {
   const colors = useColors()
   return (
-    <FormRow label={label}>
-      <View style={styles.control}>
-        <Switch
-          aria-label={label}
-          value={value}
-          onValueChange={onChange}
-          trackColor={{ false: colors.separator, true: colors.accent }}
-          thumbColor={colors.switchThumb}
-        />
-      </View>
-    </FormRow>
+    <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
+      <FormRow label={label} detail={detail}>
+        <View style={styles.control}>
+          <Switch
+            aria-label={label}
+            value={value}
+            onValueChange={onChange}
+            trackColor={{ false: colors.separator, true: colors.accent }}
+            ios_backgroundColor={colors.separator}
+            thumbColor={colors.switchThumb}
+          />
+        </View>
+      </FormRow>
+    </Pressable>
   )
 }
 
 const styles = StyleSheet.create({
-  control: { paddingVertical: 6 },
+  control: { marginStart: 'auto', paddingVertical: 6 },
 })
