@@ -1,7 +1,16 @@
 import type { Point, Rect } from '@/types/geometry'
 
-export const getDistance = (from: Point, to: Point): number =>
-  Math.hypot(to.x - from.x, to.y - from.y)
+export const getDistance = (from: Point, to: Point): number => {
+  const deltaX = to.x - from.x
+  const deltaY = to.y - from.y
+  return Math.sqrt(deltaX * deltaX + deltaY * deltaY)
+}
+
+/** Moves `point` by `distance` along the unit vector `direction`. */
+export const movePoint = (point: Point, direction: Point, distance: number): Point => ({
+  x: point.x + direction.x * distance,
+  y: point.y + direction.y * distance,
+})
 
 export const getPolylineLength = (points: readonly Point[]): number => {
   let length = 0
@@ -37,17 +46,23 @@ export const resamplePolyline = (points: readonly Point[], count: number): Point
 /** `evenPoints` holds two or more evenly spaced points. `fraction` is clamped to 0–1. */
 export const getPointAtFraction = (evenPoints: readonly Point[], fraction: number): Point => {
   'worklet'
-  const position = Math.min(1, Math.max(0, fraction)) * (evenPoints.length - 1)
-  const index = Math.min(Math.floor(position), evenPoints.length - 2)
+  if (fraction <= 0) return evenPoints[0]
+  const position = fraction * (evenPoints.length - 1)
+  const index = Math.floor(position)
+  if (index >= evenPoints.length - 1) return evenPoints[evenPoints.length - 1]
   return interpolatePoint(evenPoints[index], evenPoints[index + 1], position - index)
 }
 
 /**
  * Returns the unit normal on the left of the direction of travel: it points up on a line drawn
  * from left to right. Where the line reverses exactly, the incoming direction is used.
+ * The direction is that of the chord from `fraction - step` to `fraction + step`.
  */
-export const getNormalAtFraction = (evenPoints: readonly Point[], fraction: number): Point => {
-  const step = 1 / (evenPoints.length - 1)
+export const getNormalAtFraction = (
+  evenPoints: readonly Point[],
+  fraction: number,
+  step = 1 / (evenPoints.length - 1),
+): Point => {
   const from = getPointAtFraction(evenPoints, fraction - step)
   const ahead = getPointAtFraction(evenPoints, fraction + step)
   const to = getDistance(from, ahead) > 1e-9 ? ahead : getPointAtFraction(evenPoints, fraction)

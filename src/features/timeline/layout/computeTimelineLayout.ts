@@ -1,69 +1,32 @@
-import {
-  fitPolyline,
-  getNormalAtFraction,
-  getPointAtFraction,
-  slicePolyline,
-} from '@/utils/polyline'
-import { getFraction, overlapsRange } from '@/utils/timeRange'
-import type { PlacedEvent, PlacedLabel, TimelineLayout, TimelineLayoutInput } from './types'
+import type { TimelineEvent } from '@/types/calendar'
+import type { Period } from '@/types/time'
+import { overlapsRange } from '@/utils/timeRange'
+import { placeDotsInLanes } from './dots/lanes'
+import { fitLine } from './fitLine'
+import { createTrack } from './geometry/track'
+import { getLaneContent } from './laneLayout'
+import { getStackContent } from './stackLayout'
+import type { TimelineLayout, TimelineLayoutInput } from './types'
 
+/** Up to these counts every event has a full-size dot and a tail. Above them, dots are stacked. */
+const MAX_LANE_EVENT_COUNTS = { day: 200, week: 200, month: 60, year: 60 }
+
+const getEventsOnLine = (events: readonly TimelineEvent[], period: Period): TimelineEvent[] => {
+  const hidesAllDay = period.mode === 'day'
+  return events.filter(event => overlapsRange(event, period) && !(hidesAllDay && event.allDay))
+}
+
+/** Places the events of a period, their names and a scale along a drawing. */
 export const computeTimelineLayout = (input: TimelineLayoutInput): TimelineLayout => {
-  const { viewport, period, style } = input
-  const longerSide = Math.max(viewport.width, viewport.height)
-  const margin = 0.12 * Math.min(viewport.width, viewport.height)
-  const line =
-    input.fit === 'canvas'
-      ? input.points.map(({ x, y }) => ({ x: x * longerSide, y: y * longerSide }))
-      : fitPolyline(input.points, {
-          x: margin,
-          y: margin,
-          width: viewport.width - 2 * margin,
-          height: viewport.height - 2 * margin,
-        })
-  const events = input.events
-    .filter(event => overlapsRange(event, period) && !(event.allDay && period.mode === 'day'))
-    .map((event, index): PlacedEvent => {
-      const startFraction = getFraction(period, event.start)
-      const endFraction = getFraction(period, event.end)
-      return {
-        ...getPointAtFraction(line, startFraction),
-        eventId: event.id,
-        event,
-        startFraction,
-        endFraction,
-        radius: style.maxDotRadius,
-        outlineWidth: 2,
-        tailPoints: event.end > event.start ? slicePolyline(line, startFraction, endFraction) : [],
-        labelSide: index % 2 === 0 ? 'left' : 'right',
-      }
-    })
-  const labels = events.slice(0, style.showsLabels ? 20 : 0).map((dot): PlacedLabel => {
-    const normal = getNormalAtFraction(line, dot.startFraction)
-    const side = dot.labelSide === 'left' ? 1 : -1
-    const width = dot.event.title.length * 8 * style.fontScale
-    const height = 16 * style.fontScale
-    return {
-      event: dot.event,
-      x: dot.x + side * normal.x * (12 + width / 2) - width / 2,
-      y: dot.y + side * normal.y * (12 + height / 2) - height / 2,
-      width,
-      height,
-      isTruncated: false,
-      timeText: null,
-      align: 'center',
-      leader: null,
-    }
-  })
-  return {
-    viewport,
-    style,
-    reservedRects: input.reservedRects ?? [],
-    line,
-    lineWidth: style.lineWidth,
-    events,
-    bars: [],
-    tailWidth: style.maxDotRadius,
-    labels,
-    scaleMarks: [],
-  }
+  const { period, viewport, style, reservedRects = [] } = input
+  const track = createTrack(fitLine(input))
+  const events = getEventsOnLine(input.events, period)
+  const laneDots =
+    events.length <= MAX_LANE_EVENT_COUNTS[period.mode]
+      ? placeDotsInLanes(input, track, events)
+      : null
+  const content = laneDots
+    ? getLaneContent(input, track, laneDots)
+    : getStackContent(input, track, events)
+  return { viewport, style, reservedRects, line: track.line, ...content }
 }

@@ -1,23 +1,86 @@
-import { getNormalAtFraction, getPointAtFraction } from '@/utils/polyline'
+import type { Point, Rect } from '@/types/geometry'
+import {
+  getNormalAtFraction,
+  getPointAtFraction,
+  movePoint,
+  resamplePolyline,
+} from '@/utils/polyline'
+import { getDistanceToRect, getGapBetweenRects, isInsideViewport } from './geometry/rects'
+import { findBadgeRect, getBadgeSize } from './nowBadge'
 import type { NowMarker, TimelineLayout } from './types'
 
+const CLEARANCE = 1.5
+
+/** Leaders and bars are tested at this many points. */
+const SEGMENT_SAMPLE_COUNT = 12
+
+interface Disc extends Point {
+  radius: number
+}
+
+/** Approximates the line, tails, dots, bars and leaders within `reach` of `center` with discs. */
+const getNearbyDiscs = (layout: TimelineLayout, center: Point, reach: number): Disc[] => {
+  const discs: Disc[] = []
+  const isNearby = ({ x, y }: Point) =>
+    Math.abs(x - center.x) < reach && Math.abs(y - center.y) < reach
+  const addPoints = (points: readonly Point[], radius: number) => {
+    for (const point of points) if (isNearby(point)) discs.push({ x: point.x, y: point.y, radius })
+  }
+  addPoints(layout.line, layout.lineWidth)
+  for (const dot of layout.events) {
+    if (dot.radius === 0) continue
+    if (isNearby(dot)) discs.push(dot)
+    if (dot.tailPoints.length > 0) addPoints(dot.tailPoints, layout.tailWidth / 2)
+  }
+  for (const bar of layout.bars) addPoints([bar.from, bar.to], bar.width)
+  for (const { leader } of layout.labels) {
+    if (leader) addPoints(resamplePolyline([leader.from, leader.to], SEGMENT_SAMPLE_COUNT), 0)
+  }
+  return discs
+}
+
+const isApart = (rect: Rect, other: Rect): boolean => getGapBetweenRects(rect, other) >= CLEARANCE
+
+const placeBadge = (layout: TimelineLayout, fraction: number, timeText: string): Rect | null => {
+  const { line, style, viewport, nowBadgeRect } = layout
+  const size = getBadgeSize(timeText, style)
+  if (nowBadgeRect)
+    return { ...nowBadgeRect, x: nowBadgeRect.x + (nowBadgeRect.width - size.width) / 2, ...size }
+
+  const discs = getNearbyDiscs(
+    layout,
+    getPointAtFraction(line, fraction),
+    2 * style.tickLength + size.width,
+  )
+  const textRects = [...layout.labels, ...layout.reservedRects]
+  return findBadgeRect(
+    line,
+    fraction,
+    style,
+    size,
+    rect =>
+      isInsideViewport(rect, viewport, 0) &&
+      isInsideViewport({ x: rect.x + rect.width, y: rect.y + rect.height }, viewport, 0) &&
+      textRects.every(other => isApart(rect, other)) &&
+      discs.every(disc => getDistanceToRect(disc, rect) >= disc.radius + CLEARANCE),
+  )
+}
+
+/** Places the tick at `fraction` of the line, and a badge for `timeText`, without moving a label. */
 export const placeNowMarker = (
   layout: TimelineLayout,
   fraction: number,
   timeText: string,
 ): NowMarker => {
-  const { x, y } = getPointAtFraction(layout.line, fraction)
+  const center = getPointAtFraction(layout.line, fraction)
   const normal = getNormalAtFraction(layout.line, fraction)
   const reach = layout.style.tickLength / 2
-  const width = timeText.length * 6.5 * layout.style.fontScale + 12
-  const height = 13 * layout.style.fontScale + 6
-  const centerX = x - normal.x * (reach + 4 + width / 2)
-  const centerY = y - normal.y * (reach + 4 + height / 2)
+  const badgeRect = layout.style.showsNowBadge ? placeBadge(layout, fraction, timeText) : null
   return {
-    tick: {
-      from: { x: x - normal.x * reach, y: y - normal.y * reach },
-      to: { x: x + normal.x * reach, y: y + normal.y * reach },
-    },
-    badgeRect: { x: centerX - width / 2, y: centerY - height / 2, width, height },
+    tick: { from: movePoint(center, normal, -reach), to: movePoint(center, normal, reach) },
+    badgeRect,
+    visibleScaleMarks: layout.scaleMarks.filter(
+      mark => !badgeRect || isApart(badgeRect, mark.textRect),
+    ),
   }
 }

@@ -95,12 +95,19 @@ export interface TimelineLayout {
   tailWidth: number
   labels: readonly PlacedLabel[]
   scaleMarks: readonly PlacedScaleMark[]
+  /** Room kept for the now badge while the tick is confined to a short stretch of the line. */
+  nowBadgeRect: Rect | null
 }
+
+/** The part of a layout that depends on the events. */
+export type LayoutContent = Omit<TimelineLayout, 'viewport' | 'style' | 'reservedRects' | 'line'>
 
 export interface NowMarker {
   tick: Segment
   /** Where the time is shown; null when every position would cover a name. */
   badgeRect: Rect | null
+  /** The layout's scale marks, without those that the badge would cover. */
+  visibleScaleMarks: readonly PlacedScaleMark[]
 }
 
 export interface LineEnds {

@@ -1,0 +1,73 @@
+import type { TimelineEvent } from '@/types/calendar'
+import type { Point, Size } from '@/types/geometry'
+import {
+  getDistance,
+  getNormalAtFraction,
+  getPointAtFraction,
+  movePoint,
+  slicePolyline,
+} from '@/utils/polyline'
+import { DAY_MS } from '@/utils/timeRange'
+import { clampValue } from '../geometry/rects'
+import { isNearLine, type Track } from '../geometry/track'
+import type { PlacedEvent } from '../types'
+
+export const MIN_TAIL_LENGTH = 4
+
+/** The distance between the vertices of a tail beside the line. */
+const SAMPLE_SPACING = 5
+
+/** An all-day event has a tail from two days on. One day can last 25 hours. */
+export const hasTail = (event: TimelineEvent): boolean =>
+  event.end - event.start > (event.allDay ? 1.5 * DAY_MS : 0)
+
+/** Lanes follow a normal that is averaged over their offset, which rounds the line's corners. */
+export const getLanePoint = (track: Track, fraction: number, offset: number): Point => {
+  const point = getPointAtFraction(track.line, fraction)
+  if (offset === 0) return point
+  const step = Math.max(1 / track.line.length, Math.abs(offset) / (2 * track.length))
+  return movePoint(point, getNormalAtFraction(track.line, fraction, step), offset)
+}
+
+export const isOnLine = (track: Track, dot: PlacedEvent): boolean =>
+  getDistance(dot, getPointAtFraction(track.line, dot.startFraction)) === 0
+
+/**
+ * Returns the curve at `offset` from the line. Inside a sharp corner that curve crosses itself;
+ * the vertices of the loop are too near the line, and leaving them out cuts the corner.
+ */
+const getOffsetCurve = (track: Track, start: number, end: number, offset: number): Point[] => {
+  const stepCount = Math.ceil(((end - start) * track.length) / SAMPLE_SPACING) || 1
+  const clearance = 0.85 * Math.abs(offset)
+  const cornerReach = (8 * Math.abs(offset)) / track.length
+  const points = [getLanePoint(track, start, offset)]
+  for (let step = 1; step <= stepCount; step++) {
+    const fraction = start + ((end - start) * step) / stepCount
+    const point = getLanePoint(track, fraction, offset)
+    if (!isNearLine(track, point, clearance, fraction - cornerReach, fraction + cornerReach)) {
+      points.push(point)
+    }
+  }
+  return points.length > 1 ? points : [points[0], getLanePoint(track, end, offset)]
+}
+
+interface TailOptions {
+  startFraction: number
+  endFraction: number
+  offset: number
+  minLength: number
+  width: number
+}
+
+/** A tail shorter than `minLength` is extended forward, or backward at the end of the line. */
+export const getTailPoints = (track: Track, viewport: Size, options: TailOptions): Point[] => {
+  const minSpan = Math.min(1, options.minLength / track.length)
+  const start = Math.min(options.startFraction, 1 - minSpan)
+  const end = Math.max(options.endFraction, start + minSpan)
+  if (options.offset === 0) return slicePolyline(track.line, start, end)
+  const margin = options.width / 2
+  return getOffsetCurve(track, start, end, options.offset).map(({ x, y }) => ({
+    x: clampValue(x, margin, viewport.width - margin),
+    y: clampValue(y, margin, viewport.height - margin),
+  }))
+}

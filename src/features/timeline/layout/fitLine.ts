@@ -1,0 +1,45 @@
+import type { Point, Rect } from '@/types/geometry'
+import { fitPolyline } from '@/utils/polyline'
+import { getDistanceToRect } from './geometry/rects'
+import type { TimelineLayoutInput } from './types'
+
+/** Fractions of the viewport left around the drawing for names, lanes and stacks. */
+const MARGIN_RATIO_X = 0.115
+const MARGIN_RATIO_Y = 0.085
+
+/** Moves the top or bottom edge of `area` past `obstacle`, whichever keeps more height. */
+const excludeRect = (area: Rect, obstacle: Rect, clearance: number): Rect => {
+  const topBelow = obstacle.y + obstacle.height + clearance
+  const heightBelow = area.y + area.height - topBelow
+  const heightAbove = obstacle.y - clearance - area.y
+  if (Math.max(heightBelow, heightAbove) < area.height / 2) return area
+  return heightBelow > heightAbove
+    ? { ...area, y: Math.max(area.y, topBelow), height: Math.min(area.height, heightBelow) }
+    : { ...area, height: Math.min(area.height, heightAbove) }
+}
+
+/**
+ * Returns the drawing in viewport coordinates. The result does not depend on the events, so the
+ * line stays in place from one period to the next.
+ */
+export const fitLine = (input: TimelineLayoutInput): Point[] => {
+  const { points, viewport, style, reservedRects = [] } = input
+  if (input.fit === 'canvas') {
+    const scale = Math.max(viewport.width, viewport.height)
+    return points.map(({ x, y }) => ({ x: x * scale, y: y * scale }))
+  }
+
+  const clearance = Math.max(style.tickLength / 2, style.maxDotRadius) + 1
+  const getMargin = (extent: number, ratio: number): number =>
+    Math.min(extent / 2, Math.max(clearance, style.showsLabels ? extent * ratio : 0))
+  const x = getMargin(viewport.width, MARGIN_RATIO_X)
+  const y = getMargin(viewport.height, MARGIN_RATIO_Y)
+  let area = { x, y, width: viewport.width - 2 * x, height: viewport.height - 2 * y }
+  let line = fitPolyline(points, area)
+  for (const rect of reservedRects) {
+    if (!line.some(point => getDistanceToRect(point, rect) < clearance)) continue
+    area = excludeRect(area, rect, clearance)
+    line = fitPolyline(points, area)
+  }
+  return line
+}

@@ -1,0 +1,30 @@
+import type { Point, Rect, Size } from '@/types/geometry'
+
+export const clampValue = (value: number, min: number, max: number): number =>
+  value < min ? min : value > max ? max : value
+
+/** Returns 0 for a point inside `rect`. */
+export const getDistanceToRect = (point: Point, rect: Rect): number => {
+  const deltaX = point.x - clampValue(point.x, rect.x, rect.x + rect.width)
+  const deltaY = point.y - clampValue(point.y, rect.y, rect.y + rect.height)
+  return Math.sqrt(deltaX * deltaX + deltaY * deltaY)
+}
+
+export const getGapBetweenRects = (first: Rect, second: Rect): number =>
+  Math.max(
+    first.x - second.x - second.width,
+    second.x - first.x - first.width,
+    first.y - second.y - second.height,
+    second.y - first.y - first.height,
+  )
+
+export const isInsideViewport = ({ x, y }: Point, viewport: Size, margin: number): boolean =>
+  x >= margin && y >= margin && x <= viewport.width - margin && y <= viewport.height - margin
+
+/** Returns the rectangle of `size` that lies beyond `anchor` in the unit vector `direction`. */
+export const getRectBeyond = (anchor: Point, direction: Point, { width, height }: Size): Rect => ({
+  x: anchor.x + ((clampValue(1.6 * direction.x, -1, 1) - 1) * width) / 2,
+  y: anchor.y + ((clampValue(1.6 * direction.y, -1, 1) - 1) * height) / 2,
+  width,
+  height,
+})

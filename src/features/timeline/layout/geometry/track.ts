@@ -1,0 +1,101 @@
+import type { Point } from '@/types/geometry'
+import { getDistance } from '@/utils/polyline'
+
+/** 1 is the side that `getNormalAtFraction` points to. */
+export type Side = 1 | -1
+
+/** The line in viewport coordinates, with the measurements that placement needs. */
+export interface Track {
+  line: readonly Point[]
+  length: number
+  /** The outside of the line's large bends, at equal steps along it. */
+  outerSides: readonly Side[]
+}
+
+const CHORD_COUNT = 40
+
+/** The outer side changes only where the line turns back by more than this, in radians. */
+const MIN_BEND_ANGLE = 3.1
+
+/** Returns the direction of each chord as a continuous angle, which grows on a clockwise turn. */
+const getHeadings = (line: readonly Point[]): number[] => {
+  const step = (line.length - 1) / CHORD_COUNT
+  const headings: number[] = []
+  for (let index = 0; index < CHORD_COUNT; index++) {
+    const from = line[Math.round(index * step)]
+    const to = line[Math.round((index + 1) * step)]
+    const angle = Math.atan2(to.y - from.y, to.x - from.x)
+    const turnCount = index === 0 ? 0 : Math.round((headings[index - 1] - angle) / (2 * Math.PI))
+    headings.push(angle + 2 * Math.PI * turnCount)
+  }
+  return headings
+}
+
+/** A line without a large bend has no outside; its upper side is used. */
+const getInitialSide = (line: readonly Point[], headings: readonly number[]): Side => {
+  let min = headings[0]
+  let max = headings[0]
+  for (const heading of headings) {
+    if (heading - min > MIN_BEND_ANGLE) return 1
+    if (max - heading > MIN_BEND_ANGLE) return -1
+    min = Math.min(min, heading)
+    max = Math.max(max, heading)
+  }
+  const totalTurn = headings[headings.length - 1] - headings[0]
+  if (Math.abs(totalTurn) > 1) return totalTurn > 0 ? 1 : -1
+  return line[line.length - 1].x >= line[0].x ? 1 : -1
+}
+
+const getOuterSides = (line: readonly Point[]): Side[] => {
+  const headings = getHeadings(line)
+  let side = getInitialSide(line, headings)
+  const sides = headings.map(() => side)
+  let inflectionIndex = 0
+  headings.forEach((heading, index) => {
+    const turn = side * (heading - headings[inflectionIndex])
+    if (turn > 0) inflectionIndex = index
+    if (turn >= -MIN_BEND_ANGLE) return
+    side = side === 1 ? -1 : 1
+    sides.fill(side, inflectionIndex)
+    inflectionIndex = index
+  })
+  return sides
+}
+
+/** Chords across a sharp corner are shorter than the spacing, so the longest sample is used. */
+const getSpacing = (line: readonly Point[]): number => {
+  let spacing = 0
+  for (let index = 1; index < line.length; index += 10) {
+    spacing = Math.max(spacing, getDistance(line[index - 1], line[index]))
+  }
+  return spacing
+}
+
+export const createTrack = (line: readonly Point[]): Track => ({
+  line,
+  length: Math.max(1, getSpacing(line) * (line.length - 1)),
+  outerSides: getOuterSides(line),
+})
+
+export const getOuterSide = ({ outerSides }: Track, fraction: number): Side =>
+  outerSides[Math.min(CHORD_COUNT - 1, Math.floor(fraction * CHORD_COUNT))]
+
+/** Tells whether a vertex of the line between two fractions is within `distance` of `point`. */
+export const isNearLine = (
+  { line, length }: Track,
+  point: Point,
+  distance: number,
+  startFraction = 0,
+  endFraction = 1,
+): boolean => {
+  const lastIndex = line.length - 1
+  const endIndex = Math.min(1, endFraction) * lastIndex
+  let index = Math.ceil(Math.max(0, startFraction) * lastIndex)
+  while (index <= endIndex) {
+    const excess = getDistance(point, line[index]) - distance
+    if (excess < 0) return true
+    // No vertex within an arc length of `excess` can be near enough.
+    index += Math.floor((excess * lastIndex) / length) + 1
+  }
+  return false
+}

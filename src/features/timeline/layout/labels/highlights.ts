@@ -1,0 +1,108 @@
+import type { TimelineEvent } from '@/types/calendar'
+import type { Period } from '@/types/time'
+import { DAY_MS, getFraction } from '@/utils/timeRange'
+
+/** The most names that a period shows when it has too many events to name. */
+export const MAX_LABEL_COUNTS = { day: 30, week: 30, month: 23, year: 14 }
+
+/** Candidates kept in each of the sections that the period is divided into. */
+const CANDIDATES_PER_SECTION = 4
+
+/** Searches for a position are limited to this multiple of the number of labels. */
+const ATTEMPT_RATIO = 1.8
+
+/** Weights of the score. A title that occurs once scores `ONE_OFF_WEIGHT`. */
+const ONE_OFF_WEIGHT = 3
+const DURATION_WEIGHT = 3
+const UPCOMING_WEIGHT = 0.5
+const REPEAT_PENALTY = 3
+const PROXIMITY_PENALTY = 2.5
+
+interface Candidate {
+  index: number
+  title: string
+  fraction: number
+  score: number
+}
+
+/** An event of zero duration is upcoming until its start. */
+export const isUpcoming = (event: TimelineEvent, priorityTime: number): boolean =>
+  event.end > priorityTime
+
+const countTitles = (events: readonly TimelineEvent[]): Map<string, number> => {
+  const counts = new Map<string, number>()
+  for (let index = 0; index < events.length; index++) {
+    const { title } = events[index]
+    counts.set(title, (counts.get(title) ?? 0) + 1)
+  }
+  return counts
+}
+
+/** Returns the best events of each section of the period, with distinct titles in a section. */
+const getCandidates = (
+  events: readonly TimelineEvent[],
+  period: Period,
+  priorityTime: number,
+  sectionCount: number,
+): Candidate[] => {
+  const titleCounts = countTitles(events)
+  const sectionDuration = (period.end - period.start) / sectionCount
+  const candidates: Candidate[] = []
+  let index = 0
+  for (let sectionIndex = 1; sectionIndex <= sectionCount; sectionIndex++) {
+    const sectionEnd = period.start + sectionIndex * sectionDuration
+    let section: Candidate[] = []
+    let minScore = -Infinity
+    for (; index < events.length && events[index].start < sectionEnd; index++) {
+      const { title, start, end } = events[index]
+      const score =
+        ONE_OFF_WEIGHT / (titleCounts.get(title) ?? 1) +
+        (DURATION_WEIGHT * (end - start)) / (end - start + DAY_MS) +
+        (end > priorityTime ? UPCOMING_WEIGHT : 0)
+      if (score <= minScore || section.some(other => other.title === title && other.score >= score))
+        continue
+      section = section.filter(other => other.title !== title)
+      section.push({ index, title, fraction: getFraction(period, start), score })
+      section.sort((first, second) => second.score - first.score).splice(CANDIDATES_PER_SECTION)
+      if (section.length === CANDIDATES_PER_SECTION) minScore = section[section.length - 1].score
+    }
+    candidates.push(...section)
+  }
+  return candidates
+}
+
+const takeBestCandidate = (candidates: Candidate[]): Candidate => {
+  let bestIndex = 0
+  for (let index = 1; index < candidates.length; index++) {
+    if (candidates[index].score > candidates[bestIndex].score) bestIndex = index
+  }
+  return candidates.splice(bestIndex, 1)[0]
+}
+
+/**
+ * Offers the most notable of `events` to `placeLabel`, which returns whether it placed one. Long
+ * and one-off events come first; each label lowers the score of its neighbours and of its title.
+ * In Day and Week mode the current or next event precedes them.
+ */
+export const labelHighlights = (
+  events: readonly TimelineEvent[],
+  period: Period,
+  priorityTime: number,
+  placeLabel: (eventIndex: number) => boolean,
+): void => {
+  const maxLabelCount = MAX_LABEL_COUNTS[period.mode]
+  const candidates = getCandidates(events, period, priorityTime, maxLabelCount)
+  let labelCount = 0
+  for (let attempt = 0; attempt < ATTEMPT_RATIO * maxLabelCount; attempt++) {
+    if (candidates.length === 0 || labelCount === maxLabelCount) return
+    const chosen = takeBestCandidate(candidates)
+    const isPlaced = placeLabel(chosen.index)
+    if (isPlaced) labelCount++
+    for (let index = 0; index < candidates.length; index++) {
+      const candidate = candidates[index]
+      const proximity = 1 - Math.abs(candidate.fraction - chosen.fraction) * maxLabelCount
+      if (proximity > 0) candidate.score -= PROXIMITY_PENALTY * proximity
+      if (isPlaced && candidate.title === chosen.title) candidate.score -= REPEAT_PENALTY
+    }
+  }
+}

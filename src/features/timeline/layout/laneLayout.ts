@@ -1,0 +1,69 @@
+import type { LaneDots } from './dots/lanes'
+import { isOnLine } from './dots/tails'
+import type { Track } from './geometry/track'
+import { placeAllLabels } from './labels/allLabels'
+import { labelHighlights, MAX_LABEL_COUNTS } from './labels/highlights'
+import { LabelPlacer } from './labels/LabelPlacer'
+import { reserveNowMarker } from './nowMarkerRoom'
+import { addDot, addLine, createObstacles, type Obstacles } from './obstacles'
+import { placeScaleMarks } from './scale/scaleMarks'
+import type { LayoutContent, PlacedEvent, PlacedLabel, TimelineLayoutInput } from './types'
+
+const HIGHLIGHT_OPTIONS = {
+  maxWidthInEms: 10,
+  includesTime: false,
+  sideCost: 4,
+  requiresLeader: false,
+}
+
+/** A dot beside the line prefers its own side; the dots on the line alternate. */
+const alternateLabelSides = (track: Track, dots: readonly PlacedEvent[]): void =>
+  dots.forEach((dot, index) => {
+    if (index > 0 && isOnLine(track, dot))
+      dot.labelSide = dots[index - 1].labelSide === 'left' ? 'right' : 'left'
+  })
+
+const placeLabels = (
+  input: TimelineLayoutInput,
+  track: Track,
+  obstacles: Obstacles,
+  dots: readonly PlacedEvent[],
+): PlacedLabel[] => {
+  const { period, priorityTime } = input
+  const isLongPeriod = period.mode === 'month' || period.mode === 'year'
+  if (!isLongPeriod || dots.length <= MAX_LABEL_COUNTS[period.mode]) {
+    return placeAllLabels(input, track, obstacles, dots)
+  }
+  const placer = new LabelPlacer(input, track, obstacles, dots)
+  const events = dots.map(dot => dot.event)
+  labelHighlights(events, period, priorityTime, index =>
+    placer.placeLabel(dots[index], HIGHLIGHT_OPTIONS),
+  )
+  return placer.finishLabels()
+}
+
+/** Annotates a period in which every event has a full-size dot and a tail. */
+export const getLaneContent = (
+  input: TimelineLayoutInput,
+  track: Track,
+  { dots, size }: LaneDots,
+): LayoutContent => {
+  const { style } = input
+  const lineWidth = Math.min(style.lineWidth, Math.max(1.5, 0.6 * size.tailWidth))
+  const obstacles = createObstacles(input)
+  addLine(obstacles, track, lineWidth, lineWidth / 2)
+  for (const dot of dots) addDot(obstacles, dot, size.tailWidth)
+  const scaleMarks = placeScaleMarks(input, track, obstacles, 1)
+  const nowBadgeRect = reserveNowMarker(input, track, obstacles)
+  alternateLabelSides(track, dots)
+  const labels = style.showsLabels ? placeLabels(input, track, obstacles, dots) : []
+  return {
+    lineWidth,
+    events: dots,
+    bars: [],
+    tailWidth: size.tailWidth,
+    labels,
+    scaleMarks,
+    nowBadgeRect,
+  }
+}

@@ -1,0 +1,157 @@
+import type { TimelineEvent } from '@/types/calendar'
+import type { Period } from '@/types/time'
+import { movePoint } from '@/utils/polyline'
+import { getDotSize, type DotSize } from './dots/dotSize'
+import { LaneAllocator } from './dots/LaneAllocator'
+import { fillStacks } from './dots/stackContents'
+import { FILL_RATIO, type StackSet } from './dots/stacks'
+import { fitStacks, getStackBaseOffset, getStackPitch } from './dots/stackSize'
+import { hasTail, isOnLine } from './dots/tails'
+import { fillPolyline, fillSegment } from './geometry/fillShapes'
+import type { OccupancyGrid } from './geometry/OccupancyGrid'
+import { getOuterSide, type Track } from './geometry/track'
+import { labelHighlights } from './labels/highlights'
+import { LabelPlacer } from './labels/LabelPlacer'
+import { reserveNowMarker } from './nowMarkerRoom'
+import { addDot, addLine, createObstacles } from './obstacles'
+import { placeScaleMarks } from './scale/scaleMarks'
+import type { LayoutContent, PlacedEvent, TimelineLayoutInput } from './types'
+
+/** The size of the dots on the line, relative to `maxDotRadius`. */
+const LINE_DOT_RATIO = 0.6
+const LINE_WIDTH_RATIO = 0.7
+
+/** Long events take the line or the first lane on the side without stacks. */
+const LONG_EVENT_LANES = [0, -1]
+
+/** The corners of the boxes that cover a stack may be this far from it. */
+const STACK_STAIR_SIZE = 7
+
+const LABEL_OPTIONS = { maxWidthInEms: 9, includesTime: false, sideCost: 10, requiresLeader: true }
+
+const getStartFractions = (events: readonly TimelineEvent[], period: Period): Float64Array => {
+  const { start: periodStart } = period
+  const duration = period.end - periodStart
+  const fractions = new Float64Array(events.length)
+  for (let index = 0; index < events.length; index++) {
+    const elapsed = events[index].start - periodStart
+    if (elapsed > 0) fractions[index] = elapsed / duration
+  }
+  return fractions
+}
+
+/** Places the events whose tails are long enough to see. The result is indexed like `events`. */
+const placeLongEvents = (
+  events: readonly TimelineEvent[],
+  allocator: LaneAllocator,
+  minDuration: number,
+): (PlacedEvent | undefined)[] => {
+  const lineDots = new Array<PlacedEvent | undefined>(events.length)
+  for (let index = 0; index < events.length; index++) {
+    const event = events[index]
+    if (event.end - event.start < minDuration || !hasTail(event)) continue
+    lineDots[index] = allocator.placeEvent(event, LONG_EVENT_LANES) ?? undefined
+  }
+  return lineDots
+}
+
+/** Returns the positions that the centre of a stacked dot of `radius` must avoid. */
+const getStackObstacles = (
+  input: TimelineLayoutInput,
+  track: Track,
+  lineDots: readonly PlacedEvent[],
+  size: DotSize,
+  radius: number,
+): OccupancyGrid => {
+  const { width, height } = input.viewport
+  const grid = createObstacles(input).forText
+  grid.fillBox(0, 0, width, radius)
+  grid.fillBox(0, height - radius, width, height)
+  grid.fillBox(0, 0, radius, height)
+  grid.fillBox(width - radius, 0, width, height)
+  fillPolyline(grid, track.line, 0)
+  for (const dot of lineDots) {
+    if (!isOnLine(track, dot)) fillPolyline(grid, dot.tailPoints, size.radius + radius)
+  }
+  return grid
+}
+
+const addStacks = (grid: OccupancyGrid, { stacks, pitch }: StackSet): void => {
+  for (const { base, direction, slotCount } of stacks) {
+    const top = movePoint(base, direction, (slotCount - 1) * pitch)
+    fillSegment(grid, base, top, (FILL_RATIO * pitch) / 2, STACK_STAIR_SIZE)
+  }
+}
+
+/**
+ * Lays out a dense period: small dots stacked outside the line, and the long and the labelled
+ * events as larger dots on it.
+ */
+export const getStackContent = (
+  input: TimelineLayoutInput,
+  track: Track,
+  events: readonly TimelineEvent[],
+): LayoutContent => {
+  const { period, viewport, style } = input
+  const size = getDotSize(LINE_DOT_RATIO * style.maxDotRadius)
+  const lineWidth = LINE_WIDTH_RATIO * style.lineWidth
+  const allocator = new LaneAllocator(input, track, size)
+  const lineDots = placeLongEvents(
+    events,
+    allocator,
+    (size.pitch / track.length) * (period.end - period.start),
+  )
+  const longDots = lineDots.filter(dot => dot !== undefined)
+
+  const fractions = getStartFractions(events, period)
+  const pitch = getStackPitch(track, viewport, events.length)
+  const stackObstacles = getStackObstacles(input, track, longDots, size, (FILL_RATIO * pitch) / 2)
+  const stackSet = fitStacks(
+    track,
+    viewport,
+    stackObstacles,
+    fractions,
+    pitch,
+    getStackBaseOffset(size.radius, pitch),
+  )
+
+  const obstacles = createObstacles(input)
+  addStacks(obstacles.forLeaders, stackSet)
+  obstacles.forText.merge(obstacles.forLeaders)
+  addLine(obstacles, track, lineWidth, size.radius)
+  for (const dot of longDots) addDot(obstacles, dot, size.tailWidth)
+  const scaleMarks = placeScaleMarks(input, track, obstacles, -1)
+  const nowBadgeRect = reserveNowMarker(input, track, obstacles)
+
+  const placer = new LabelPlacer(input, track, obstacles, [])
+  const clearance = size.radius + (FILL_RATIO * stackSet.pitch) / 2
+  const placeLabel = (index: number): boolean => {
+    const isNew = !lineDots[index]
+    const dot = lineDots[index] ?? allocator.createDot(events[index], 0, false)
+    if (
+      isNew &&
+      (!allocator.isFree(dot) || stackSet.slotIndex.hasPointWithin(dot.x, dot.y, clearance))
+    )
+      return false
+    dot.labelSide = getOuterSide(track, dot.startFraction) === 1 ? 'right' : 'left'
+    if (!placer.placeLabel(dot, LABEL_OPTIONS)) return false
+    if (isNew) {
+      lineDots[index] = dot
+      allocator.addDot(dot)
+      addDot(obstacles, dot, size.tailWidth)
+    }
+    return true
+  }
+  if (style.showsLabels) labelHighlights(events, period, input.priorityTime, placeLabel)
+
+  const { dots, bars } = fillStacks(stackSet, period, events, fractions, lineDots)
+  return {
+    lineWidth,
+    events: dots,
+    bars,
+    tailWidth: size.tailWidth,
+    labels: placer.finishLabels(),
+    scaleMarks,
+    nowBadgeRect,
+  }
+}
