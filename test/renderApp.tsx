@@ -17,7 +17,7 @@ export const setViewSize = async (testID: string, width = 390, height = 520) => 
 export const mountApp = async services => {
   render(<App services={services} />)
   await advanceTime()
-  await setViewSize('timeline-canvas')
+  await setViewSize('timeline-body')
 }
 
 /** Renders the whole app on fake services, with a fake clock at `options.now`. */
@@ -44,4 +44,6 @@ export const returnToForeground = async () => {
 
 /** Returns the titles of the dots on the Timeline, in time order. */
 export const getDotTitles = () =>
-  screen.queryAllByTestId('event-dot').map(dot => dot.props.accessibilityLabel.split(', ')[0])
+  screen
+    .queryAllByTestId('event-dot')
+    .map(dot => (dot.props['aria-label'] ?? dot.props.accessibilityLabel).split(', ')[0])

@@ -1,7 +1,7 @@
 import { AppText, type AppTextProps } from './AppText'
 import { useAnnouncement } from './useAnnouncement'
 
-interface ErrorTextProps extends Pick<AppTextProps, 'style' | 'isCentered'> {
+interface ErrorTextProps extends Pick<AppTextProps, 'style' | 'isCentered' | 'maxScale'> {
   message: string | null
 }
 

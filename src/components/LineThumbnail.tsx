@@ -1,8 +1,9 @@
 import { View } from 'react-native'
-import Svg, { Path } from 'react-native-svg'
+import Svg from 'react-native-svg'
 import { useColors } from '@/theme/useColors'
 import type { Point } from '@/types/geometry'
 import { fitPolyline, toSvgPath } from '@/utils/polyline'
+import { StrokePath } from './StrokePath'
 
 const STROKE_WIDTH = 1.75
 
@@ -18,13 +19,10 @@ export const LineThumbnail = ({ points, size }: LineThumbnailProps) => {
   return (
     <View aria-hidden>
       <Svg width={size} height={size}>
-        <Path
+        <StrokePath
           d={toSvgPath(fitPolyline(points, bounds))}
-          fill="none"
           stroke={colors.lineRemaining}
           strokeWidth={STROKE_WIDTH}
-          strokeLinecap="round"
-          strokeLinejoin="round"
         />
       </Svg>
     </View>

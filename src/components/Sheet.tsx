@@ -71,7 +71,7 @@ interface SheetProps extends PropsWithChildren {
   /** Called once the sheet has left the screen. The parent then unmounts it. */
   onClose: () => void
   /** A fixed height, for a virtualised list. By default the sheet fits its `SheetContent`. */
-  height?: `${number}%`
+  height?: number
   /** Leaves vertical drags to the content, for wheel pickers. */
   hasDraggableContent?: boolean
 }

@@ -28,6 +28,8 @@ export const Touchable = ({ onPress, style, disabled, ...pressableProps }: Touch
       role="button"
       disabled={disabled}
       onPress={handlePress}
+      // Without it VoiceOver sends a touch, which a surrounding gesture could take.
+      onAccessibilityTap={disabled ? undefined : handlePress}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...pressableProps}
     />

@@ -7,11 +7,13 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useEffect, type ReactElement } from 'react'
 import { useColorScheme } from 'react-native'
+import { useWidgetSync } from '@/features/widgets/useWidgetSync'
 import { CreateEventScreen } from '@/screens/CreateEventScreen'
 import { DrawScreen } from '@/screens/DrawScreen'
 import { OnboardingScreen } from '@/screens/OnboardingScreen'
 import { SettingsScreen } from '@/screens/SettingsScreen'
 import { TimelineScreen } from '@/screens/TimelineScreen'
+import { WidgetPreviewScreen } from '@/screens/WidgetPreviewScreen'
 import { useAppStores, useServices } from '@/store/appContext'
 import { startSystemSync } from '@/store/startSystemSync'
 import type { RootRoutes } from '@/types/navigation'
@@ -33,6 +35,7 @@ export const RootNavigator = () => {
 
   useEffect(() => startSystemSync(stores, services.calendar), [stores, services])
   useTimelineLinks(navigation)
+  useWidgetSync()
 
   return (
     <NavigationContainer ref={navigation} theme={theme}>
@@ -55,6 +58,7 @@ export const RootNavigator = () => {
           component={CreateEventScreen}
           options={{ presentation: 'modal' }}
         />
+        <Stack.Screen name="WidgetPreview" component={WidgetPreviewScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   )

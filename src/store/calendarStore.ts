@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand'
 import { shallow } from 'zustand/shallow'
 import type { CalendarGateway } from '@/services/CalendarGateway'
-import type { AccessStatus, CalendarRef } from '@/types/calendar'
+import type { AccessResult, AccessStatus, CalendarRef } from '@/types/calendar'
 import { getSelectedCalendars, reconcileSelection } from '@/utils/calendarSelection'
 import { loadCalendars } from './eventLoader'
 import type { SettingsState } from './settingsStore'
@@ -17,8 +17,8 @@ export interface CalendarState {
   revision: number
   /** Reads the access status and the calendars. Never rejects. */
   refreshCalendars: () => Promise<void>
-  /** Prompts if the system allows it, then refreshes. Never rejects. */
-  requestAccess: () => Promise<void>
+  /** Prompts if the system allows it, then refreshes. A failed request resolves as `denied`. */
+  requestAccess: () => Promise<AccessResult>
 }
 
 export const createCalendarStore = (
@@ -65,7 +65,10 @@ export const createCalendarStore = (
       selectedCalendars: [],
       revision: 0,
       refreshCalendars,
-      // The refresh reports the resulting status, whether or not the request succeeded.
-      requestAccess: () => gateway.requestAccess().then(refreshCalendars, refreshCalendars),
+      requestAccess: async () => {
+        const result = await gateway.requestAccess().catch(() => 'denied' as const)
+        await refreshCalendars()
+        return result
+      },
     }
   })

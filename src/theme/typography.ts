@@ -22,6 +22,7 @@ export const textStyles = {
   subtitle: { fontFamily: fonts.semiBold, fontSize: 15, lineHeight: 20 },
   segment: { fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 18 },
   footnote: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+  cardCaption: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 16 },
   /** Event names. */
   label: { fontFamily: fonts.semiBold, fontSize: 13, lineHeight: 16 },
   /** Times and scale labels. */

@@ -1,0 +1,48 @@
+import { memo } from 'react'
+import { StrokePath } from '@/components/StrokePath'
+import { getFadedColor, getVisibleColor } from '@/theme/contrast'
+import { useColors } from '@/theme/useColors'
+import { toSvgPath } from '@/utils/polyline'
+import type { TimelineLayout } from '../layout/types'
+import { CanvasLayer } from './CanvasLayer'
+import { buildMarkPaths, type MarkPath } from './markPaths'
+
+interface MarkLayerProps {
+  layout: TimelineLayout
+  finishedTime: number
+}
+
+const toGuidePath = ({ scaleMarks, labels }: TimelineLayout): string =>
+  [...scaleMarks.map(mark => mark.tick), ...labels.flatMap(label => label.leader ?? [])]
+    .map(({ from, to }) => toSvgPath([from, to]))
+    .join('')
+
+/** Scale ticks, leader lines, tails, bars and dots. */
+export const MarkLayer = memo(({ layout, finishedTime }: MarkLayerProps) => {
+  const { background, separator } = useColors()
+  const { tails, bars, outlines, dots } = buildMarkPaths(layout, finishedTime, background)
+
+  const getStroke = ({ color, isFinished, path, width }: MarkPath) => {
+    const visibleColor = getVisibleColor(color, background)
+    const stroke = isFinished ? getFadedColor(visibleColor, background) : visibleColor
+    return { d: path, stroke, strokeWidth: width }
+  }
+
+  return (
+    <CanvasLayer size={layout.viewport}>
+      <StrokePath d={toGuidePath(layout)} stroke={separator} strokeWidth={1} />
+      {tails.map(tail => (
+        <StrokePath key={tail.key} testID="event-tails" {...getStroke(tail)} />
+      ))}
+      {bars.map(bar => (
+        <StrokePath key={bar.key} strokeLinecap="butt" {...getStroke(bar)} />
+      ))}
+      {outlines.map(({ key, path, width }) => (
+        <StrokePath key={key} d={path} stroke={background} strokeWidth={width} />
+      ))}
+      {dots.map(dot => (
+        <StrokePath key={dot.key} {...getStroke(dot)} />
+      ))}
+    </CanvasLayer>
+  )
+})

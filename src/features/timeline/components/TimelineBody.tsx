@@ -1,0 +1,86 @@
+import { useMemo } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useAnnouncement } from '@/components/useAnnouncement'
+import { useViewSize } from '@/components/useViewSize'
+import { useClockStore, useDrawingStore } from '@/store/appContext'
+import type { RangeEvents } from '@/store/useRangeEvents'
+import type { Period } from '@/types/time'
+import { TimelineCanvas } from '../canvas/TimelineCanvas'
+import { useCanvasTransition } from '../hooks/useCanvasTransition'
+import { useTimelineScene } from '../hooks/useTimelineScene'
+import { describePeriod } from '../periodText'
+import { AccessibleDots } from './AccessibleDots'
+import { AllDayRow, useAllDayRowHeight } from './AllDayRow'
+import { CanvasGestures, type CanvasActions } from './CanvasGestures'
+import { DrawPrompt } from './DrawPrompt'
+
+interface TimelineBodyProps extends CanvasActions {
+  period: Period
+  rangeEvents: RangeEvents
+  onDraw: () => void
+}
+
+export const TimelineBody = ({
+  period,
+  rangeEvents,
+  onDraw,
+  onSelectEvents,
+  onAddEventAt,
+}: TimelineBodyProps) => {
+  const { mode } = period
+  const { events, status } = rangeEvents
+  const drawing = useDrawingStore(state => state.drawings[mode])
+  const summary = useClockStore(({ now, regional }) =>
+    describePeriod(period, rangeEvents, now, regional),
+  )
+  useAnnouncement(status === 'loading' ? null : summary)
+
+  // The all-day row is inside the measured view, so that a mode change needs no second layout.
+  const [size, handleLayout] = useViewSize()
+  const rowHeight = useAllDayRowHeight()
+  const canvasTop = mode === 'day' ? rowHeight : 0
+  const viewport = useMemo(
+    () => size && { ...size, height: size.height - canvasTop },
+    [size, canvasTop],
+  )
+  const scene = useTimelineScene({
+    points: drawing?.points ?? null,
+    fit: 'bounds',
+    period,
+    events,
+    viewport,
+  })
+  const transition = useCanvasTransition({ mode, drawing, line: scene?.layout.line })
+
+  return (
+    <View testID="timeline-body" onLayout={handleLayout} style={styles.fill}>
+      {mode === 'day' && (
+        <AllDayRow period={period} events={events} onSelectEvents={onSelectEvents} />
+      )}
+      {!drawing && <DrawPrompt mode={mode} onDraw={onDraw} />}
+      {scene && (
+        <View
+          key={`${mode}/${period.start}/${drawing?.updatedAt}`}
+          testID="timeline-canvas"
+          style={styles.fill}>
+          <CanvasGestures
+            scene={scene}
+            isComplete={status === 'ready'}
+            onSelectEvents={onSelectEvents}
+            onAddEventAt={onAddEventAt}>
+            <TimelineCanvas scene={scene} transition={transition} />
+            <AccessibleDots
+              layout={scene.layout}
+              summary={summary}
+              onSelectEvents={onSelectEvents}
+            />
+          </CanvasGestures>
+        </View>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+})
