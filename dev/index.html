@@ -8,6 +8,7 @@
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="./preview.css" />
     <link rel="stylesheet" href="./controls.css" />
+    <link rel="stylesheet" href="./datePicker.css" />
   </head>
   <body>
     <div id="root"></div>
