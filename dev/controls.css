@@ -1,5 +1,10 @@
 /* Gives the browser's form controls the size and shape that they have on a phone. */
 
+/* The bundler rewrites `light-dark()` to variables that only this declaration defines. */
+:root {
+  color-scheme: light dark;
+}
+
 input:focus {
   outline: 0;
 }
@@ -58,14 +63,23 @@ select,
 
 select {
   align-items: center;
-  justify-content: end;
+  justify-content: space-between;
   gap: 12px;
   padding-block: 0;
-  padding-inline: 12px 0;
+  padding-inline: 0 12px;
   border: 0;
   background: none;
   white-space: nowrap;
   cursor: pointer;
+}
+
+[aria-modal] select {
+  padding-inline: 12px 8px;
+}
+
+/* A drop-down of fixed width trails its row's label, so its value sits beside the arrow. */
+[style^='width'] > select {
+  justify-content: end;
 }
 
 select::picker-icon {
@@ -79,7 +93,7 @@ select::picker-icon {
 }
 
 ::picker(select) {
-  max-height: 312px;
+  max-height: 308px;
   margin-block: 4px;
   border: 0;
   border-radius: 12px;
