@@ -41,7 +41,7 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
-  ignorePatterns: ['android/', 'ios/', 'build/', 'coverage/', '!.ci/', '!.*.js'],
+  ignorePatterns: ['/android/', '/ios/', 'build/', 'coverage/', '!.ci/', '!.*.js'],
   settings: {
     'import/resolver': { typescript: { project: `${__dirname}/tsconfig.json` } },
     'import/ignore': ['node_modules'],
@@ -62,7 +62,7 @@ module.exports = {
     'react/react-in-jsx-scope': 'off',
   },
   overrides: [
-    { files: ['*.mts'], parser: '@typescript-eslint/parser', env: { node: true } },
+    { files: ['*.mts', '*.mjs'], parser: '@typescript-eslint/parser', env: { node: true } },
     { files: ['test/**', '*.test.*'], env: { jest: true }, globals: { setTimeZone: 'readonly' } },
     { files: ['dev/**', 'test/e2e/**'], env: { browser: true } },
     {

@@ -6,6 +6,7 @@ const UNTRANSPILED_PACKAGES = [
   'expo-checkbox',
   'react-error-boundary',
   'standard-navigation',
+  'plist',
   'lucide-react-native',
 ]
 

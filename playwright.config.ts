@@ -12,7 +12,8 @@ const findChromium = (): string => {
 }
 
 const port = Number(process.env.PREVIEW_PORT ?? 5190)
-const viteOptions = `--config dev/vite.config.mts --outDir ../build/preview-${port} --logLevel error`
+// Each port has its own output directory, so runs on different ports need no Vite process lock.
+const viteOptions = `--config dev/vite.config.mts --outDir ../build/preview-${port} --bypass-lock --logLevel error`
 
 export default defineConfig({
   outputDir: `test-results/${port}`,

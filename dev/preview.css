@@ -106,3 +106,8 @@ body {
 .alert button[value='confirm'] {
   color: light-dark(#d70015, #ff6961);
 }
+
+/* A multiline input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}

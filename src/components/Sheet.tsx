@@ -26,6 +26,9 @@ import { focusOrigin } from './focusOrigin'
 
 const EXIT_ANIMATION = { duration: EXIT_DURATION_MS, easing: Easing.out(Easing.cubic) }
 
+/** Leaves horizontal swipes to the content. */
+const VERTICAL_DRAG_THRESHOLD: [number, number] = [-12, 12]
+
 const CloseSheetContext = createContext(() => {})
 
 /** Returns a function that slides the enclosing sheet away and then calls its `onClose`. */
@@ -108,6 +111,7 @@ export const Sheet = ({
           backdropComponent={Backdrop}
           backgroundComponent={Background}
           handleComponent={Handle}
+          activeOffsetY={VERTICAL_DRAG_THRESHOLD}
           enablePanDownToClose
           enableContentPanningGesture={!hasDraggableContent}
           enableDynamicSizing={!height}

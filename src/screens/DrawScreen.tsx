@@ -19,7 +19,7 @@ export const DrawScreen = ({ navigation }: ScreenProps<'Draw'>) => {
   const { platform } = useServices().system
   const period = useSelectedPeriod()
   const [size, handleLayout] = useViewSize()
-  const closeScreen = () => navigation.popTo('Timeline')
+  const closeScreen = () => navigation.goBack()
   const draft = useDrawingDraft(period.mode, closeScreen)
 
   const choosePreset = (preset: Preset) => {

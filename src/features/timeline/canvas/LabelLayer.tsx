@@ -15,17 +15,6 @@ interface LabelLayerProps {
 /** Uses `Text`, because SVG text does not join Arabic letters on Android. */
 export const LabelLayer = memo(({ layout, finishedTime }: LabelLayerProps) => (
   <>
-    {layout.scaleMarks.map(({ text, textRect }, index) => (
-      <AppText
-        key={index}
-        testID="scale-label"
-        variant="caption"
-        color="textSecondary"
-        isCentered
-        style={toRectStyle(textRect)}>
-        {text}
-      </AppText>
-    ))}
     {layout.labels.map(label => (
       <Animated.View key={label.event.id} layout={REPOSITION} style={toRectStyle(label)}>
         <AppText

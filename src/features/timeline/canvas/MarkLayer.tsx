@@ -2,22 +2,16 @@ import { memo } from 'react'
 import { StrokePath } from '@/components/StrokePath'
 import { getFadedColor, getVisibleColor } from '@/theme/contrast'
 import { useColors } from '@/theme/useColors'
-import { toSvgPath } from '@/utils/polyline'
 import type { TimelineLayout } from '../layout/types'
 import { CanvasLayer } from './CanvasLayer'
-import { buildMarkPaths, type MarkPath } from './markPaths'
+import { buildMarkPaths, toSegmentPath, type MarkPath } from './markPaths'
 
 interface MarkLayerProps {
   layout: TimelineLayout
   finishedTime: number
 }
 
-const toGuidePath = ({ scaleMarks, labels }: TimelineLayout): string =>
-  [...scaleMarks.map(mark => mark.tick), ...labels.flatMap(label => label.leader ?? [])]
-    .map(({ from, to }) => toSvgPath([from, to]))
-    .join('')
-
-/** Scale ticks, leader lines, tails, bars and dots. */
+/** Leader lines, tails, bars and dots. */
 export const MarkLayer = memo(({ layout, finishedTime }: MarkLayerProps) => {
   const { background, separator } = useColors()
   const { tails, bars, outlines, dots } = buildMarkPaths(layout, finishedTime, background)
@@ -30,7 +24,11 @@ export const MarkLayer = memo(({ layout, finishedTime }: MarkLayerProps) => {
 
   return (
     <CanvasLayer size={layout.viewport}>
-      <StrokePath d={toGuidePath(layout)} stroke={separator} strokeWidth={1} />
+      <StrokePath
+        d={toSegmentPath(layout.labels.flatMap(label => label.leader ?? []))}
+        stroke={separator}
+        strokeWidth={1}
+      />
       {tails.map(tail => (
         <StrokePath key={tail.key} testID="event-tails" {...getStroke(tail)} />
       ))}

@@ -3,28 +3,27 @@ import { AppText } from '@/components/AppText'
 import { StrokePath } from '@/components/StrokePath'
 import { radii } from '@/theme/metrics'
 import { useColors } from '@/theme/useColors'
-import { toSvgPath } from '@/utils/polyline'
-import { placeNowMarker } from '../layout/nowMarker'
-import type { TimelineLayout } from '../layout/types'
+import type { Size } from '@/types/geometry'
+import type { NowMarker } from '../layout/types'
 import { CanvasLayer } from './CanvasLayer'
+import { toSegmentPath } from './markPaths'
 import { toRectStyle } from './rectStyle'
 
 const TICK_WIDTH = 3
 const HALO_WIDTH = 6
 
 interface NowLayerProps {
-  layout: TimelineLayout
-  fraction: number
+  size: Size
+  marker: NowMarker
   timeText: string
 }
 
-export const NowLayer = ({ layout, fraction, timeText }: NowLayerProps) => {
+export const NowLayer = ({ size, marker: { tick, badgeRect }, timeText }: NowLayerProps) => {
   const colors = useColors()
-  const { tick, badgeRect } = placeNowMarker(layout, fraction, timeText)
-  const tickPath = toSvgPath([tick.from, tick.to])
+  const tickPath = toSegmentPath([tick])
   return (
     <>
-      <CanvasLayer size={layout.viewport}>
+      <CanvasLayer size={size}>
         <StrokePath d={tickPath} stroke={colors.background} strokeWidth={HALO_WIDTH} />
         <StrokePath
           testID="now-tick"

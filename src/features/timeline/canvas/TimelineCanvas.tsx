@@ -6,11 +6,13 @@ import { useClockStore, useRegionalSettings } from '@/store/appContext'
 import { formatTime } from '@/utils/dateFormat'
 import { containsTime, getFraction } from '@/utils/timeRange'
 import type { TimelineScene } from '../hooks/useTimelineScene'
+import { placeNowMarker } from '../layout/nowMarker'
 import { LabelLayer } from './LabelLayer'
 import { LineLayer } from './LineLayer'
 import { MarkLayer } from './MarkLayer'
 import { MovingLine } from './MovingLine'
 import { NowLayer } from './NowLayer'
+import { ScaleLayer } from './ScaleLayer'
 import { FADE, type Transition } from './transition'
 import { useTransitionProgress } from './useTransitionProgress'
 
@@ -48,6 +50,10 @@ export const TimelineCanvas = ({
 
   const elapsedFraction = getFraction(period, now)
   const finishedTime = elapsedFraction === 1 ? Infinity : priorityTime
+  const timeText = formatTime(now, regional)
+  const nowMarker = containsTime(period, now)
+    ? placeNowMarker(layout, elapsedFraction, timeText)
+    : null
 
   return (
     <UnmirroredView aria-hidden style={styles.canvas}>
@@ -60,15 +66,13 @@ export const TimelineCanvas = ({
         <LineLayer layout={layout} elapsedFraction={elapsedFraction} />
       </Animated.View>
       <Animated.View style={[StyleSheet.absoluteFill, markStyle]}>
+        <ScaleLayer
+          size={layout.viewport}
+          marks={nowMarker?.visibleScaleMarks ?? layout.scaleMarks}
+        />
         <MarkLayer layout={layout} finishedTime={finishedTime} />
         <LabelLayer layout={layout} finishedTime={finishedTime} />
-        {containsTime(period, now) && (
-          <NowLayer
-            layout={layout}
-            fraction={elapsedFraction}
-            timeText={formatTime(now, regional)}
-          />
-        )}
+        {nowMarker && <NowLayer size={layout.viewport} marker={nowMarker} timeText={timeText} />}
       </Animated.View>
     </UnmirroredView>
   )

@@ -1,6 +1,6 @@
 import type { Point } from '@/types/geometry'
 import { toSvgPath } from '@/utils/polyline'
-import type { TimelineLayout } from '../layout/types'
+import type { Segment, TimelineLayout } from '../layout/types'
 
 /** All marks of one colour, width and state, as one SVG path. */
 export interface MarkPath {
@@ -21,6 +21,9 @@ export interface MarkPaths {
 /** A very short stroke with round caps is a dot, in far less path data than two arcs. */
 export const toDotPath = ({ x, y }: Point): string =>
   `M${Math.round(x * 100) / 100} ${Math.round(y * 100) / 100}h.01`
+
+export const toSegmentPath = (segments: readonly Segment[]): string =>
+  segments.map(({ from, to }) => toSvgPath([from, to])).join('')
 
 const createPathGroups = () => {
   const groups = new Map<string, MarkPath>()
@@ -50,7 +53,7 @@ export const buildMarkPaths = (
   const dots = createPathGroups()
 
   for (const bar of layout.bars) {
-    bars.addPath(toSvgPath([bar.from, bar.to]), bar.color, bar.width, bar.end <= finishedTime)
+    bars.addPath(toSegmentPath([bar]), bar.color, bar.width, bar.end <= finishedTime)
   }
   for (const placed of layout.events) {
     const { event, radius, outlineWidth, tailPoints } = placed
