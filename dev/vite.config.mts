@@ -48,6 +48,7 @@ export default defineConfig({
       { find: /^@\//, replacement: `${SOURCE_DIRECTORY}/` },
     ],
   },
+  build: { rolldownOptions: { moduleTypes: { '.js': 'jsx' } } },
   optimizeDeps: {
     rolldownOptions: {
       resolve: { extensions },
