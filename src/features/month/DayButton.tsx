@@ -13,9 +13,10 @@ import { useFontScale } from '@/theme/useFontScale'
 import type { DayMarker } from './dayMarkers'
 import { formatDayLabel } from './monthText'
 
-const NUMBER_SIZE = 34
+const NUMBER_SIZE = 32
 const DOT_SIZE = 5
-const DOT_MARGIN = 3
+const DOT_MARGIN = 2
+const ROW_GAP = 8
 /** The window width that seven two-digit columns need at a font scale of 1. */
 const MIN_WINDOW_WIDTH = 196
 
@@ -32,7 +33,7 @@ export const useDayMetrics = (): { fontScale: number; numberSize: number; height
   const windowScale = useWindowDimensions().width / MIN_WINDOW_WIDTH
   const fontScale = Math.min(useFontScale(), windowScale)
   const numberSize = Math.max(NUMBER_SIZE, 26 * fontScale)
-  return { fontScale, numberSize, height: numberSize + DOT_SIZE + 2 * DOT_MARGIN }
+  return { fontScale, numberSize, height: numberSize + DOT_MARGIN + DOT_SIZE + ROW_GAP }
 }
 
 const getTextColor = (isSelected: boolean, isToday: boolean): ColorName => {
@@ -105,7 +106,7 @@ const styles = StyleSheet.create({
     borderRadius: NUMBER_SIZE / 2,
   },
   today: { borderWidth: 1.5 },
-  dots: { height: DOT_SIZE, flexDirection: 'row', gap: 2, marginVertical: DOT_MARGIN },
+  dots: { height: DOT_SIZE, flexDirection: 'row', gap: 2, marginTop: DOT_MARGIN },
   dot: { width: DOT_SIZE, borderRadius: radii.pill },
   unknown: { width: 4 * DOT_SIZE, borderRadius: radii.pill },
 })

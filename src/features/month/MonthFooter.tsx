@@ -11,11 +11,13 @@ import { formatMonthSummary } from './monthText'
 interface MonthFooterProps {
   status: RangeStatus
   eventCount: number
+  /** Replaced by a retry after a failed read. */
   action: { label: string; onPress: () => void }
 }
 
 export const MonthFooter = ({ status, eventCount, action }: MonthFooterProps) => {
   const refreshCalendars = useCalendarStore(state => state.refreshCalendars)
+  const retryAction = { label: 'Try again', onPress: refreshCalendars }
   const summary = formatMonthSummary(status, eventCount)
   const hasProblem = status !== 'ready' && status !== 'loading'
   useAnnouncement(hasProblem ? summary : null)
@@ -28,15 +30,11 @@ export const MonthFooter = ({ status, eventCount, action }: MonthFooterProps) =>
         style={styles.summary}>
         {summary}
       </AppText>
-      {status === 'failed' && (
-        <TextButton
-          label="Try again"
-          variant="subtitle"
-          maxScale={BAR_MAX_FONT_SCALE}
-          onPress={refreshCalendars}
-        />
-      )}
-      <TextButton variant="subtitle" maxScale={BAR_MAX_FONT_SCALE} {...action} />
+      <TextButton
+        variant="subtitle"
+        maxScale={BAR_MAX_FONT_SCALE}
+        {...(status === 'failed' ? retryAction : action)}
+      />
     </View>
   )
 }

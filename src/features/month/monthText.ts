@@ -7,7 +7,7 @@ const STATUS_MESSAGES: Record<Exclude<RangeStatus, 'ready'>, string> = {
   loading: 'Loading events…',
   failed: 'Couldn’t load events',
   tooMany: 'Too many events to show',
-  noAccess: 'No calendar access',
+  noAccess: 'Calendar access is off',
   noCalendars: 'No calendars to show',
 }
 
