@@ -2,6 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import { useState } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { CardColorContext } from '@/components/Card'
 import { IconButton } from '@/components/IconButton'
 import { EDGES_WITHOUT_BOTTOM, Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
@@ -10,6 +11,7 @@ import { WidgetGallery } from '@/features/widgets/components/WidgetGallery'
 import { WidgetHelp } from '@/features/widgets/components/WidgetHelp'
 import { WidgetNotice } from '@/features/widgets/components/WidgetNotice'
 import { useWidgetUpdater } from '@/features/widgets/useWidgetUpdater'
+import { useTimelineStore } from '@/store/appContext'
 import { MAX_CONTENT_WIDTH, spacing } from '@/theme/metrics'
 import { MODE_NAMES, MODES, type Mode } from '@/types/mode'
 import type { ScreenProps } from '@/types/navigation'
@@ -18,9 +20,15 @@ export const WidgetPreviewScreen = ({ navigation }: ScreenProps<'WidgetPreview'>
   const [mode, setMode] = useState<Mode>('day')
   const record = useWidgetUpdater(state => state.records[mode])
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg
+  const showToday = useTimelineStore(state => state.showToday)
+
+  const openDraw = () => {
+    showToday(mode)
+    navigation.navigate('Draw')
+  }
 
   return (
-    <Screen background="groupedBackground" edges={EDGES_WITHOUT_BOTTOM}>
+    <Screen edges={EDGES_WITHOUT_BOTTOM}>
       <ScreenHeader
         title="Widgets"
         leading={
@@ -40,15 +48,16 @@ export const WidgetPreviewScreen = ({ navigation }: ScreenProps<'WidgetPreview'>
           labels={MODE_NAMES}
           selectedValue={mode}
           onChange={setMode}
-          fill="card"
         />
       </View>
       <ScrollView
         tabIndex={0}
         contentContainerStyle={[styles.column, styles.content, { paddingBottom }]}>
-        <WidgetNotice mode={mode} onDraw={() => navigation.navigate('Draw', { mode })} />
-        <WidgetGallery record={record} />
-        <WidgetHelp />
+        <CardColorContext value="controlFill">
+          <WidgetNotice mode={mode} onDraw={openDraw} />
+          <WidgetGallery record={record} />
+          <WidgetHelp />
+        </CardColorContext>
       </ScrollView>
     </Screen>
   )

@@ -1,4 +1,5 @@
 import { Circle, G, Polyline } from 'react-native-svg'
+import { ROUND_STROKE } from '@/components/StrokePath'
 import { widgetColors, type WidgetAppearance } from '@/theme/widgetColors'
 import type { Point } from '@/types/geometry'
 import type { WidgetEvent, WidgetLayout, WidgetPolyline } from '@/types/widget'
@@ -18,14 +19,7 @@ interface StrokeProps {
 }
 
 export const Stroke = ({ color, width, ...polylineProps }: StrokeProps) => (
-  <Polyline
-    fill="none"
-    stroke={color}
-    strokeWidth={width}
-    strokeLinecap="round"
-    strokeLinejoin="round"
-    {...polylineProps}
-  />
+  <Polyline {...ROUND_STROKE} stroke={color} strokeWidth={width} {...polylineProps} />
 )
 
 const flattenPoints = (points: Point[]): WidgetPolyline => points.flatMap(({ x, y }) => [x, y])
@@ -57,7 +51,7 @@ export const WidgetShapes = ({ layout, progress, events, appearance, now }: Widg
         <Stroke key={index} points={points} color={colors.lineElapsed} width={GUIDE_WIDTH} />
       ))}
       {renderLine(progress.elapsed, colors.lineElapsed)}
-      {renderLine(progress.remaining, colors.lineRemaining)}
+      {renderLine(progress.remaining, colors.lineRemaining, 'widget-line')}
       <Stroke
         points={layout.arrow}
         color={progress.fraction === 1 ? colors.lineElapsed : colors.lineRemaining}
@@ -72,16 +66,20 @@ export const WidgetShapes = ({ layout, progress, events, appearance, now }: Widg
         strokeWidth={RING_WIDTH_RATIO * width}
       />
       {layout.tails.map(({ event, points }) => (
-        <Stroke
-          key={event}
-          points={points}
-          color={getColor(events[event])}
-          opacity={getOpacity(events[event])}
-          width={layout.tailWidth}
-        />
-      ))}
-      {layout.dots.map(({ event, circle: [x, y, radius] }) => (
         <G key={event}>
+          {isFinished(events[event], now) && (
+            <Stroke points={points} color={colors.widgetBackground} width={layout.tailWidth} />
+          )}
+          <Stroke
+            points={points}
+            color={getColor(events[event])}
+            opacity={getOpacity(events[event])}
+            width={layout.tailWidth}
+          />
+        </G>
+      ))}
+      {layout.dots.map(({ event, circle: [x, y, radius] }, index) => (
+        <G key={index}>
           <Circle
             cx={x}
             cy={y}

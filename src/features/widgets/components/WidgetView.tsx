@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, Text, View } from 'react-native'
+import { StyleSheet, Text } from 'react-native'
 import Svg from 'react-native-svg'
+import { UnmirroredView } from '@/components/UnmirroredView'
 import { widgetColors, type WidgetAppearance } from '@/theme/widgetColors'
 import type { WidgetSize } from '@/types/widget'
 import { getLineProgress } from '../render/lineProgress'
@@ -83,22 +84,20 @@ export const WidgetView = (props: WidgetViewProps) => {
   }
 
   return (
-    <View
+    <UnmirroredView
       accessible
       role="img"
       aria-label={`${name}. ${content ? describeContent(content, now) : 'Loading'}`}
       testID={`widget-${size}`}
-      style={[styles.widget, frame, surface]}>
+      style={[frame, surface]}>
       <Svg {...frame} viewBox={`0 0 ${width} ${height}`}>
         {shapes}
       </Svg>
       {textBoxes.map(renderTextBox)}
-    </View>
+    </UnmirroredView>
   )
 }
 
 const styles = StyleSheet.create({
-  // The drawing and its labels are never mirrored.
-  widget: { direction: 'ltr' },
   text: { position: 'absolute' },
 })

@@ -45,7 +45,8 @@ const getCandidates = (
   day: TimeRange,
 ): TimelineEvent[] => {
   if (period.mode !== 'day') {
-    return events.filter(event => overlapsRange(event, { start: day.start, end: period.end }))
+    const remainder = { start: day.start, end: period.end }
+    return events.filter(event => overlapsRange(event, remainder))
   }
   return events.filter(event => overlapsRange(event, event.allDay ? period.extent : period))
 }
@@ -59,7 +60,8 @@ function* buildSnapshot(input: WidgetRecordInput, time: number): Task<StoredWidg
   const selection =
     mode === 'day'
       ? selectDayEvents(candidates, time)
-      : selectPeriodEvents(candidates, day.start, time)
+      : yield* selectPeriodEvents(candidates, period, day.start, time)
+  yield
   const scene: Scene = {
     ...selection,
     points,
@@ -91,6 +93,7 @@ function* buildFallback({ mode, points, now, ...input }: WidgetRecordInput): Tas
   const period = getPeriodAt(mode, now, input.settings)
   const scene: Scene = {
     events: [],
+    focusEvents: [],
     omittedCount: 0,
     points,
     period,

@@ -7,6 +7,9 @@ import { getBounds } from '@/utils/polyline'
 import { encodeCircle, encodeLength, encodePolyline, encodeRect } from './encoding'
 import type { Scene } from './types'
 
+/** Relative to the line's width, so that outlines do not erase a short line. */
+const OUTLINE_WIDTH_RATIO = 0.6
+
 const roundScale = (scale: number): number => Math.round(scale * 100) / 100
 
 /** Recovers the uniform scale and offset that map `points` to the line of `layout`. */
@@ -43,7 +46,7 @@ export const encodeLayout = (layout: TimelineLayout, scene: Scene, origin: Point
     arrow: encodePoints(arrowhead),
     tickLength: layout.style.tickLength,
     tailWidth: encodeLength(layout.tailWidth),
-    dotOutlineWidth: encodeLength(Math.max(0, ...layout.events.map(dot => dot.outlineWidth))),
+    dotOutlineWidth: encodeLength(OUTLINE_WIDTH_RATIO * layout.lineWidth),
     fontSize,
     guides: [...scaleTicks, ...leaders].map(({ from, to }) => encodePoints([from, to])),
     tails: layout.events

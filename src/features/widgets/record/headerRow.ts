@@ -5,11 +5,11 @@ import { encodeCircle, encodeRect } from './encoding'
 import { measureHeaderWidth, measureNameWidth } from './textWidth'
 import type { Scene } from './types'
 
-const GAP = 8
+const GAP = 6
 const DOT_RADIUS = 3
-const DOT_ADVANCE = 2 * DOT_RADIUS + 4
+const DOT_ADVANCE = 2 * DOT_RADIUS + 3
 
-/** A second all-day name is shown only if each has this much room. */
+/** A second name is shown only if each has this much room. */
 const MIN_NAME_WIDTH = 80
 const MAX_NAME_COUNT = 2
 
@@ -17,14 +17,15 @@ type HeaderRow = Pick<WidgetLayout, 'texts' | 'dots' | 'labels'>
 
 /** Tells that the widget omits events, so that the rest of the line does not read as free time. */
 const formatOverflow = (scene: Scene, unnamedCount: number, hasNames: boolean): string | null => {
-  if (scene.period.mode !== 'day') return scene.omittedCount > 0 ? 'Next events' : null
   const count = scene.omittedCount + unnamedCount
   if (count === 0) return null
+  if (scene.period.mode !== 'day')
+    return scene.period.mode === 'week' ? 'Next events' : 'Highlights'
   return hasNames ? `+${count}` : `+${count} more`
 }
 
 /** Places `events` so that the last name ends at the right edge of `rect`. */
-const placeAllDayNames = (
+const placeNames = (
   scene: Scene,
   events: TimelineEvent[],
   rect: Rect,
@@ -50,17 +51,22 @@ const placeAllDayNames = (
   }
 }
 
-/** Lays out the period's name, Day mode's all-day events and the count of omitted events. */
-export const layOutHeaderRow = (scene: Scene, rect: Rect, fontSize: number): HeaderRow => {
+/** Lays out the period's name, `focusEvents`, Day mode's all-day events and a count of the rest. */
+export const layOutHeaderRow = (
+  scene: Scene,
+  focusEvents: readonly TimelineEvent[],
+  rect: Rect,
+  fontSize: number,
+): HeaderRow => {
   if (scene.header === null) return { texts: [], dots: [], labels: [] }
 
   const header = scene.header.toUpperCase()
   const headerWidth = measureHeaderWidth(header, fontSize)
   const freeWidth = rect.width - headerWidth - GAP
   const nameCapacity = Math.min(MAX_NAME_COUNT, Math.max(1, Math.floor(freeWidth / MIN_NAME_WIDTH)))
-  const allDayEvents = scene.period.mode === 'day' ? scene.events.filter(e => e.allDay) : []
-  const namedEvents = allDayEvents.slice(0, nameCapacity)
-  const unnamedCount = allDayEvents.length - namedEvents.length
+  const allDayEvents = scene.period.mode === 'day' ? scene.events.filter(event => event.allDay) : []
+  const namedEvents = [...focusEvents, ...allDayEvents].slice(0, nameCapacity)
+  const unnamedCount = allDayEvents.filter(event => !namedEvents.includes(event)).length
   const overflow = formatOverflow(scene, unnamedCount, namedEvents.length > 0)
 
   const texts: WidgetText[] = [
@@ -84,5 +90,5 @@ export const layOutHeaderRow = (scene: Scene, rect: Rect, fontSize: number): Hea
     })
   }
   const namesRect = { ...rect, x: rect.x + headerWidth + GAP, width: freeWidth - overflowWidth }
-  return { texts, ...placeAllDayNames(scene, namedEvents, namesRect, fontSize) }
+  return { texts, ...placeNames(scene, namedEvents, namesRect, fontSize) }
 }

@@ -1,9 +1,10 @@
+import type { TimelineEvent } from '@/types/calendar'
 import type { Rect, Size } from '@/types/geometry'
 import type { WidgetLayout, WidgetText } from '@/types/widget'
 import { WIDGET_DIMENSIONS, type HomeWidgetSize } from '../widgetSizes'
 import { layOutHeaderRow } from './headerRow'
 import { FONT_SIZES, layOutLine } from './layOutLine'
-import type { Scene } from './types'
+import type { Scene, Task } from './types'
 
 /** Keeps the header and the note clear of the widget's rounded corners. */
 const TEXT_INSET = 14
@@ -29,26 +30,40 @@ export const layOutNote = (text: string, { width, height }: Size): WidgetText =>
   align: 'right',
 })
 
-export const layOutHomeWidget = (scene: Scene, size: HomeWidgetSize): WidgetLayout => {
+const getUnlabelledFocusEvents = (scene: Scene, layout: WidgetLayout): TimelineEvent[] =>
+  scene.focusEvents.filter(
+    event => !layout.labels.some(label => scene.events[label.event] === event),
+  )
+
+/** A focus event that has no room for a label beside the line is named in the header row. */
+export function* layOutHomeWidget(scene: Scene, size: HomeWidgetSize): Task<WidgetLayout> {
   const { width, height } = WIDGET_DIMENSIONS[size]
   const inset = LINE_INSETS[size]
+  const lineRect = { x: inset, y: inset, width: width - 2 * inset, height: height - 2 * inset }
   const headerRect = {
     x: TEXT_INSET,
     y: HEADER_TOP,
     width: width - 2 * TEXT_INSET,
     height: ROW_HEIGHT,
   }
-  const headerRow = layOutHeaderRow(scene, headerRect, FONT_SIZES[size])
   const notes = scene.note === null ? [] : [layOutNote(scene.note, { width, height })]
-  const layout = layOutLine(
-    scene,
-    size,
-    { x: inset, y: inset, width: width - 2 * inset, height: height - 2 * inset },
-    [
-      ...(headerRow.labels.length > 0 ? [headerRect] : headerRow.texts.map(decodeTextRect)),
-      ...notes.map(decodeTextRect),
-    ],
-  )
+
+  let headerRow = layOutHeaderRow(scene, [], headerRect, FONT_SIZES[size])
+  const headerRects =
+    headerRow.labels.length > 0 ? [headerRect] : headerRow.texts.map(decodeTextRect)
+  let layout = yield* layOutLine(scene, size, lineRect, [
+    ...headerRects,
+    ...notes.map(decodeTextRect),
+  ])
+  if (getUnlabelledFocusEvents(scene, layout).length > 0) {
+    layout = yield* layOutLine(scene, size, lineRect, [headerRect])
+    headerRow = layOutHeaderRow(
+      scene,
+      getUnlabelledFocusEvents(scene, layout),
+      headerRect,
+      FONT_SIZES[size],
+    )
+  }
   return {
     ...layout,
     dots: [...layout.dots, ...headerRow.dots],

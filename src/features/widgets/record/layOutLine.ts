@@ -4,7 +4,7 @@ import { textStyles } from '@/theme/typography'
 import type { Rect } from '@/types/geometry'
 import type { WidgetLayout, WidgetSize } from '@/types/widget'
 import { encodeLayout } from './encodeLayout'
-import type { Scene } from './types'
+import type { Scene, Task } from './types'
 
 /** The size of event names and of the header. */
 export const FONT_SIZES: Record<WidgetSize, number> = {
@@ -37,8 +37,8 @@ const STYLES: Record<WidgetSize, LayoutStyle> = {
   }),
   lockScreen: createStyle('lockScreen', {
     lineWidth: 1.25,
-    maxDotRadius: 2.75,
-    tickLength: 11,
+    maxDotRadius: 2.25,
+    tickLength: 9,
     showsLabels: false,
   }),
 }
@@ -47,13 +47,14 @@ const STYLES: Record<WidgetSize, LayoutStyle> = {
  * Lays out the drawing and the events on it with the app's layout function. `rect` and
  * `reservedRects` are in the widget's coordinates.
  */
-export const layOutLine = (
+export function* layOutLine(
   scene: Scene,
   size: WidgetSize,
   rect: Rect,
   reservedRects: Rect[] = [],
-): WidgetLayout => {
+): Task<WidgetLayout> {
   const style = STYLES[size]
+  yield
   const layout = computeTimelineLayout({
     points: scene.points,
     fit: 'bounds',
@@ -70,5 +71,6 @@ export const layOutLine = (
       y: other.y - rect.y,
     })),
   })
+  yield
   return encodeLayout(layout, scene, rect)
 }

@@ -4,7 +4,7 @@ import { encodeRect } from './encoding'
 import { layOutLine } from './layOutLine'
 import { OPEN_TO_ALLOW_ACCESS } from './snapshotText'
 import { measureTimeWidth } from './textWidth'
-import type { Scene } from './types'
+import type { Scene, Task } from './types'
 
 const { width: WIDTH, height: HEIGHT } = WIDGET_DIMENSIONS.lockScreen
 const LINE_RECT = { x: 0, y: 2, width: 48, height: HEIGHT - 4 }
@@ -49,11 +49,11 @@ const layOutEmptyTexts = (scene: Scene, fontSize: number): WidgetText[] => {
 }
 
 /** `events` are the encoded `scene.events`. */
-export const layOutLockScreenWidget = (
+export function* layOutLockScreenWidget(
   scene: Scene,
   events: readonly WidgetEvent[],
-): WidgetLayout => {
-  const layout = layOutLine(scene, 'lockScreen', LINE_RECT)
+): Task<WidgetLayout> {
+  const layout = yield* layOutLine(scene, 'lockScreen', LINE_RECT)
   return {
     ...layout,
     list: {

@@ -36,20 +36,16 @@ const getListOrder = ({ events, day, period }: Scene): number[] => {
 }
 
 export function* buildLayouts(scene: Scene, events: readonly WidgetEvent[]): Task<WidgetLayouts> {
-  const small = layOutHomeWidget(scene, 'small')
-  yield
-  const medium = layOutHomeWidget(scene, 'medium')
-  yield
-  const large = layOutHomeWidget(scene, 'large')
-  yield
-  const lockScreen = layOutLockScreenWidget(scene, events)
-  yield
-  return { small, medium, large, lockScreen }
+  return {
+    small: yield* layOutHomeWidget(scene, 'small'),
+    medium: yield* layOutHomeWidget(scene, 'medium'),
+    large: yield* layOutHomeWidget(scene, 'large'),
+    lockScreen: yield* layOutLockScreenWidget(scene, events),
+  }
 }
 
 export function* buildSnapshotContent(scene: Scene): Task<SnapshotContent> {
   const events = scene.events.map(event => encodeEvent(event, scene))
-  yield
   const layouts = yield* buildLayouts(scene, events)
   return { summary: formatSummary(scene), events, listOrder: getListOrder(scene), layouts }
 }

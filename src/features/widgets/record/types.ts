@@ -23,6 +23,8 @@ export interface WidgetRecordInput {
 export interface EventSelection {
   /** Sorted by start. */
   events: TimelineEvent[]
+  /** Those of `events` that every home size must name. */
+  focusEvents: TimelineEvent[]
   /** The number of unfinished events that exceeded the snapshot's limit. */
   omittedCount: number
 }

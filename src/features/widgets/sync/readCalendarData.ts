@@ -1,22 +1,21 @@
 import type { CalendarGateway } from '@/services/CalendarGateway'
 import { loadCalendars, loadEvents } from '@/store/eventLoader'
 import type { CalendarRef, TimelineEvent } from '@/types/calendar'
+import { MODES } from '@/types/mode'
 import type { Settings } from '@/types/settings'
-import { MAX_WIDGET_EVENT_COUNT } from '@/types/widget'
 import { getSelectedCalendars } from '@/utils/calendarSelection'
 import { addDaysToDateKey, parseDateKey, toDateKey } from '@/utils/dateKey'
 import { getPeriodAt } from '@/utils/period'
-import { getVisibleEvents } from '@/utils/timelineEvents'
-import { DAY_MS } from '@/utils/timeRange'
+import { DAY_MS, HOUR_MS } from '@/utils/timeRange'
 import type { TimeSlicer } from './timeSlicer'
 
 const COVERED_DAY_COUNT = 14
 
-/** A Day period that includes a given time lies within this distance of it. */
-const DAY_MARGIN_MS = 2 * DAY_MS
+/** A night shift that includes the current time started within this time before midnight. */
+const NIGHT_SHIFT_MARGIN_MS = DAY_MS + HOUR_MS
 
 /** Short reads keep the validation of each one inside a time slice. */
-const READ_DURATION_MS = 10 * DAY_MS
+const READ_DURATION_MS = 14 * DAY_MS
 
 export interface CalendarData {
   hasAccess: boolean
@@ -31,10 +30,7 @@ export interface CalendarData {
 export const getCoverageEnd = (now: number): number =>
   parseDateKey(addDaysToDateKey(toDateKey(now), COVERED_DAY_COUNT + 1)).getTime()
 
-/**
- * Reads the covered days, then continues until the last snapshot of the longer modes is full or
- * its period ends. A busy calendar is therefore read for about three weeks, not for a year.
- */
+/** Reads from the current day to the end of the last period, of any mode, that is covered. */
 export const readCalendarData = async (
   gateway: CalendarGateway,
   settings: Settings,
@@ -47,18 +43,13 @@ export const readCalendarData = async (
   }
   const calendars = await loadCalendars(gateway)
   const selectedCalendars = getSelectedCalendars(calendars, settings)
-  const readStart = parseDateKey(toDateKey(now)).getTime() - DAY_MARGIN_MS
-  const minReadEnd = coverageEnd + DAY_MARGIN_MS
-  const maxReadEnd = getPeriodAt('year', coverageEnd, settings).end + READ_DURATION_MS
+  const readStart = parseDateKey(toDateKey(now)).getTime() - NIGHT_SHIFT_MARGIN_MS
+  const readEnd = Math.max(
+    ...MODES.map(mode => getPeriodAt(mode, coverageEnd, settings).extent.end),
+  )
 
   let events: TimelineEvent[] = []
-  const isLastSnapshotFull = () => {
-    const laterEvents = events.filter(event => event.start >= coverageEnd)
-    const visibleEvents = getVisibleEvents(laterEvents, selectedCalendars, settings.hideDuplicates)
-    return visibleEvents.length > MAX_WIDGET_EVENT_COUNT
-  }
-  for (let start = readStart; start < maxReadEnd; start += READ_DURATION_MS) {
-    if (start >= minReadEnd && isLastSnapshotFull()) break
+  for (let start = readStart; start < readEnd; start += READ_DURATION_MS) {
     await slicer.checkpoint()
     const range = { start, end: start + READ_DURATION_MS }
     const loaded = await loadEvents(gateway, selectedCalendars, range)

@@ -1,8 +1,9 @@
 import type { WidgetBridge } from '@/services/WidgetBridge'
 import { MODES, type Mode } from '@/types/mode'
 import type { WidgetRecord } from '@/types/widget'
+import { getPeriodAt } from '@/utils/period'
 import { buildWidgetRecord } from '../record/buildWidgetRecord'
-import type { WidgetRecordInput } from '../record/types'
+import type { Task, WidgetRecordInput } from '../record/types'
 import type { TimeSlicer } from './timeSlicer'
 
 export type RecordInputs = Omit<WidgetRecordInput, 'mode' | 'points'> & {
@@ -12,6 +13,20 @@ export type RecordInputs = Omit<WidgetRecordInput, 'mode' | 'points'> & {
 
 /** Resolves with false if a write failed. */
 export type WriteRecords = (inputs: RecordInputs, slicer: TimeSlicer) => Promise<boolean>
+
+const FINGERPRINT_STEP_EVENT_COUNT = 250
+
+/** `now` is left out: a record stays correct as time passes, until `coverageEnd` moves. */
+function* createFingerprint(input: WidgetRecordInput, timeZone: string): Task<string> {
+  const { points, events } = input
+  if (points.length === 0) return ''
+  let fingerprint = JSON.stringify({ ...input, timeZone, now: null, events: null })
+  for (let index = 0; index < events.length; index += FINGERPRINT_STEP_EVENT_COUNT) {
+    yield
+    fingerprint += JSON.stringify(events.slice(index, index + FINGERPRINT_STEP_EVENT_COUNT))
+  }
+  return fingerprint
+}
 
 /** Returns a function that builds and writes the record of each mode whose inputs have changed. */
 export const createRecordWriter = (
@@ -33,17 +48,18 @@ export const createRecordWriter = (
     return true
   }
 
-  return async ({ pointsByMode, now, ...inputs }, slicer) => {
+  return async ({ pointsByMode, timeZone, ...inputs }, slicer) => {
     // A superseded run may have a write in flight. It must land before this run compares or writes.
     await pendingWrite
-    // `now` is left out: a record stays correct as time passes, until `coverageEnd` moves.
-    const sharedFingerprint = JSON.stringify(inputs)
     let succeeded = true
     for (const mode of MODES) {
-      const points = pointsByMode[mode]
-      const fingerprint = points.length > 0 ? sharedFingerprint + JSON.stringify(points) : ''
+      await slicer.checkpoint()
+      const { end } = getPeriodAt(mode, inputs.coverageEnd, inputs.settings).extent
+      const events = inputs.events.filter(event => event.start < end)
+      const input = { ...inputs, mode, points: pointsByMode[mode], events }
+      const fingerprint = await slicer.runTask(createFingerprint(input, timeZone))
       if (storedFingerprints.get(mode) === fingerprint) continue
-      const record = await slicer.runTask(buildWidgetRecord({ ...inputs, mode, points, now }))
+      const record = await slicer.runTask(buildWidgetRecord(input))
       await slicer.checkpoint()
       onBuild(record)
       pendingWrite = writeRecord(record, fingerprint)
