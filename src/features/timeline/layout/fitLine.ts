@@ -1,11 +1,36 @@
 import type { Point, Rect } from '@/types/geometry'
-import { fitPolyline } from '@/utils/polyline'
+import { fitPolyline, getBounds } from '@/utils/polyline'
 import { getDistanceToRect } from './geometry/rects'
+import { getTextMetrics } from './text/textWidth'
 import type { TimelineLayoutInput } from './types'
 
 /** Fractions of the viewport left around the drawing for names, lanes and stacks. */
 const MARGIN_RATIO_X = 0.115
 const MARGIN_RATIO_Y = 0.085
+
+/** The width of a column of shortened names, in font sizes. */
+const LABEL_COLUMN_IN_EMS = 5.6
+
+/**
+ * In a viewport too narrow for names on both sides of the drawing, returns an area at its left edge
+ * that leaves one column for them. A flat drawing has room above and below, and keeps `area`.
+ */
+const leaveLabelColumn = (input: TimelineLayoutInput, area: Rect, clearance: number): Rect => {
+  const { points, viewport, style } = input
+  const columnWidth = LABEL_COLUMN_IN_EMS * getTextMetrics('label', style.fontScale).fontSize
+  if (!style.showsLabels || viewport.width > MAX_NARROW_WIDTH) return area
+  const bounds = getBounds(points)
+  if (bounds.width > 2 * bounds.height) return area
+  const width = (area.height * bounds.width) / (bounds.height || 1)
+
+  return {
+    ...area,
+    x: clearance,
+    width: Math.min(width, Math.max(area.width / 2, viewport.width - columnWidth - 2 * clearance)),
+  }
+}
+
+const MAX_NARROW_WIDTH = 200
 
 /** Moves the top or bottom edge of `area` past `obstacle`, whichever keeps more height. */
 const excludeRect = (area: Rect, obstacle: Rect, clearance: number): Rect => {
@@ -34,7 +59,11 @@ export const fitLine = (input: TimelineLayoutInput): Point[] => {
     Math.min(extent / 2, Math.max(clearance, style.showsLabels ? extent * ratio : 0))
   const x = getMargin(viewport.width, MARGIN_RATIO_X)
   const y = getMargin(viewport.height, MARGIN_RATIO_Y)
-  let area = { x, y, width: viewport.width - 2 * x, height: viewport.height - 2 * y }
+  let area = leaveLabelColumn(
+    input,
+    { x, y, width: viewport.width - 2 * x, height: viewport.height - 2 * y },
+    clearance,
+  )
   let line = fitPolyline(points, area)
   for (const rect of reservedRects) {
     if (!line.some(point => getDistanceToRect(point, rect) < clearance)) continue

@@ -1,5 +1,6 @@
 import type { LaneDots } from './dots/lanes'
 import { isOnLine } from './dots/tails'
+import { crossesRect } from './geometry/rects'
 import type { Track } from './geometry/track'
 import { placeAllLabels } from './labels/allLabels'
 import { labelHighlights, MAX_LABEL_COUNTS } from './labels/highlights'
@@ -11,9 +12,8 @@ import type { LayoutContent, PlacedEvent, PlacedLabel, TimelineLayoutInput } fro
 
 const HIGHLIGHT_OPTIONS = {
   maxWidthInEms: 10,
-  includesTime: false,
+  reachInEms: 8,
   sideCost: 4,
-  requiresLeader: false,
 }
 
 /** A dot beside the line prefers its own side; the dots on the line alternate. */
@@ -51,10 +51,10 @@ export const getLaneContent = (
   const { style } = input
   const lineWidth = Math.min(style.lineWidth, Math.max(1.5, 0.6 * size.tailWidth))
   const obstacles = createObstacles(input)
-  addLine(obstacles, track, lineWidth, lineWidth / 2)
-  for (const dot of dots) addDot(obstacles, dot, size.tailWidth)
+  addLine(obstacles, track, lineWidth, Math.max(lineWidth, size.tailWidth) / 2)
+  for (const dot of dots) addDot(obstacles, track, dot, size.tailWidth)
   const scaleMarks = placeScaleMarks(input, track, obstacles, 1)
-  const nowBadgeRect = reserveNowMarker(input, track, obstacles)
+  const nowBadgeRects = reserveNowMarker(input, track, obstacles)
   alternateLabelSides(track, dots)
   const labels = style.showsLabels ? placeLabels(input, track, obstacles, dots) : []
   return {
@@ -63,7 +63,9 @@ export const getLaneContent = (
     bars: [],
     tailWidth: size.tailWidth,
     labels,
-    scaleMarks,
-    nowBadgeRect,
+    scaleMarks: scaleMarks.filter(
+      mark => !labels.some(({ leader }) => leader && crossesRect(leader, mark.textRect)),
+    ),
+    nowBadgeRects,
   }
 }

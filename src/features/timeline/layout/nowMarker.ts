@@ -1,4 +1,4 @@
-import type { Point, Rect } from '@/types/geometry'
+import type { Point, Rect, Size } from '@/types/geometry'
 import {
   getNormalAtFraction,
   getPointAtFraction,
@@ -10,6 +10,9 @@ import { findBadgeRect, getBadgeSize } from './nowBadge'
 import type { NowMarker, TimelineLayout } from './types'
 
 const CLEARANCE = 1.5
+
+/** Further from the tick than this, the badge would read as the time of an event. */
+const MAX_BADGE_DISTANCE = 48
 
 /** Leaders and bars are tested at this many points. */
 const SEGMENT_SAMPLE_COUNT = 12
@@ -41,12 +44,8 @@ const getNearbyDiscs = (layout: TimelineLayout, center: Point, reach: number): D
 
 const isApart = (rect: Rect, other: Rect): boolean => getGapBetweenRects(rect, other) >= CLEARANCE
 
-const placeBadge = (layout: TimelineLayout, fraction: number, timeText: string): Rect | null => {
-  const { line, style, viewport, nowBadgeRect } = layout
-  const size = getBadgeSize(timeText, style)
-  if (nowBadgeRect)
-    return { ...nowBadgeRect, x: nowBadgeRect.x + (nowBadgeRect.width - size.width) / 2, ...size }
-
+const findFreeBadgeRect = (layout: TimelineLayout, fraction: number, size: Size): Rect | null => {
+  const { line, style, viewport } = layout
   const discs = getNearbyDiscs(
     layout,
     getPointAtFraction(line, fraction),
@@ -66,6 +65,13 @@ const placeBadge = (layout: TimelineLayout, fraction: number, timeText: string):
   )
 }
 
+const findReservedBadgeRect = (layout: TimelineLayout, center: Point, size: Size): Rect | null => {
+  const [rect] = layout.nowBadgeRects
+    .filter(candidate => getDistanceToRect(center, candidate) <= MAX_BADGE_DISTANCE)
+    .sort((first, second) => getDistanceToRect(center, first) - getDistanceToRect(center, second))
+  return rect ? { x: rect.x + (rect.width - size.width) / 2, y: rect.y, ...size } : null
+}
+
 /** Places the tick at `fraction` of the line, and a badge for `timeText`, without moving a label. */
 export const placeNowMarker = (
   layout: TimelineLayout,
@@ -75,7 +81,10 @@ export const placeNowMarker = (
   const center = getPointAtFraction(layout.line, fraction)
   const normal = getNormalAtFraction(layout.line, fraction)
   const reach = layout.style.tickLength / 2
-  const badgeRect = layout.style.showsNowBadge ? placeBadge(layout, fraction, timeText) : null
+  const size = getBadgeSize(timeText, layout.style)
+  const badgeRect = layout.style.showsNowBadge
+    ? (findFreeBadgeRect(layout, fraction, size) ?? findReservedBadgeRect(layout, center, size))
+    : null
   return {
     tick: { from: movePoint(center, normal, -reach), to: movePoint(center, normal, reach) },
     badgeRect,

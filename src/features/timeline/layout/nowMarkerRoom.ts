@@ -9,10 +9,10 @@ import type { Obstacles } from './obstacles'
 import type { TimelineLayoutInput } from './types'
 
 /** The distance between the positions of the tick that are kept free. */
-const TICK_SPACING = 8
+const TICK_SPACING = 10
 
-/** On a longer stretch the badge moves with the tick, through the room that no event takes. */
-const MAX_FIXED_BADGE_STRETCH = 40
+/** Room for the badge is kept this far inside each end of the stretch, where labels crowd it. */
+const BADGE_INSET = 20
 
 const getNextBoundary = ({ period, priorityTime, events }: TimelineLayoutInput): number => {
   let nextBoundary = period.end
@@ -49,9 +49,9 @@ export const reserveNowMarker = (
   input: TimelineLayoutInput,
   track: Track,
   obstacles: Obstacles,
-): Rect | null => {
+): Rect[] => {
   const { period, priorityTime, style } = input
-  if (!containsTime(period, priorityTime)) return null
+  if (!containsTime(period, priorityTime)) return []
   const startFraction = getFraction(period, priorityTime)
   const span = getFraction(period, getNextBoundary(input)) - startFraction
   const stretch = span * track.length
@@ -68,7 +68,10 @@ export const reserveNowMarker = (
       1.5,
     )
   }
-  const hasFixedBadge =
-    style.showsNowBadge && period.mode === 'day' && stretch <= MAX_FIXED_BADGE_STRETCH
-  return hasFixedBadge ? reserveBadge(input, track, obstacles, startFraction + span / 2) : null
+  if (!style.showsNowBadge || period.mode !== 'day') return []
+  const inset = BADGE_INSET / track.length
+  const offsets = span > 2.5 * inset ? [inset, span - inset] : [span / 2]
+  return offsets.flatMap(
+    offset => reserveBadge(input, track, obstacles, startFraction + offset) ?? [],
+  )
 }

@@ -13,7 +13,7 @@ import { getOuterSide, type Track } from './geometry/track'
 import { labelHighlights } from './labels/highlights'
 import { LabelPlacer } from './labels/LabelPlacer'
 import { reserveNowMarker } from './nowMarkerRoom'
-import { addDot, addLine, createObstacles } from './obstacles'
+import { addDot, addLine, createGrid, createObstacles } from './obstacles'
 import { placeScaleMarks } from './scale/scaleMarks'
 import type { LayoutContent, PlacedEvent, TimelineLayoutInput } from './types'
 
@@ -27,7 +27,7 @@ const LONG_EVENT_LANES = [0, -1]
 /** The corners of the boxes that cover a stack may be this far from it. */
 const STACK_STAIR_SIZE = 7
 
-const LABEL_OPTIONS = { maxWidthInEms: 9, includesTime: false, sideCost: 10, requiresLeader: true }
+const LABEL_OPTIONS = { maxWidthInEms: 8, reachInEms: 9, sideCost: 10, requiresLeader: true }
 
 const getStartFractions = (events: readonly TimelineEvent[], period: Period): Float64Array => {
   const { start: periodStart } = period
@@ -64,7 +64,7 @@ const getStackObstacles = (
   radius: number,
 ): OccupancyGrid => {
   const { width, height } = input.viewport
-  const grid = createObstacles(input).forText
+  const grid = createGrid(input)
   grid.fillBox(0, 0, width, radius)
   grid.fillBox(0, height - radius, width, height)
   grid.fillBox(0, 0, radius, height)
@@ -116,12 +116,11 @@ export const getStackContent = (
   )
 
   const obstacles = createObstacles(input)
-  addStacks(obstacles.forLeaders, stackSet)
-  obstacles.forText.merge(obstacles.forLeaders)
+  addStacks(obstacles.forText, stackSet)
   addLine(obstacles, track, lineWidth, size.radius)
-  for (const dot of longDots) addDot(obstacles, dot, size.tailWidth)
+  for (const dot of longDots) addDot(obstacles, track, dot, size.tailWidth)
   const scaleMarks = placeScaleMarks(input, track, obstacles, -1)
-  const nowBadgeRect = reserveNowMarker(input, track, obstacles)
+  const nowBadgeRects = reserveNowMarker(input, track, obstacles)
 
   const placer = new LabelPlacer(input, track, obstacles, [])
   const clearance = size.radius + (FILL_RATIO * stackSet.pitch) / 2
@@ -138,7 +137,7 @@ export const getStackContent = (
     if (isNew) {
       lineDots[index] = dot
       allocator.addDot(dot)
-      addDot(obstacles, dot, size.tailWidth)
+      addDot(obstacles, track, dot, size.tailWidth)
     }
     return true
   }
@@ -152,6 +151,6 @@ export const getStackContent = (
     tailWidth: size.tailWidth,
     labels: placer.finishLabels(),
     scaleMarks,
-    nowBadgeRect,
+    nowBadgeRects,
   }
 }

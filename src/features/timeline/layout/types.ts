@@ -95,8 +95,8 @@ export interface TimelineLayout {
   tailWidth: number
   labels: readonly PlacedLabel[]
   scaleMarks: readonly PlacedScaleMark[]
-  /** Room kept for the now badge while the tick is confined to a short stretch of the line. */
-  nowBadgeRect: Rect | null
+  /** Room that labels leave for the now badge, in case it has none directly beside the tick. */
+  nowBadgeRects: readonly Rect[]
 }
 
 /** The part of a layout that depends on the events. */

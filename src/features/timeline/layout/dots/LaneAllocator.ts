@@ -44,7 +44,7 @@ export class LaneAllocator {
       if (isClear || Math.abs(offset) > Math.abs(bestOffset) + 1.5 * size.pitch) break
     }
     if (bestOffset === null) return null
-    this.endTimes.set(bestOffset, event.end)
+    this.endTimes.set(bestOffset, hasTail(event) ? event.end : event.start)
     const dot = this.createDot(event, bestOffset, hasTail(event))
     this.addDot(dot)
     return dot

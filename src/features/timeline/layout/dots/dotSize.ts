@@ -40,6 +40,10 @@ const getConsecutiveRadius = (events: readonly TimelineEvent[], pointsPerMs: num
   return minRadius
 }
 
+/** Returns 1 for an open drawing, and less for one whose turns lie close together. */
+const getOpennessRatio = ({ bounds, length }: Track): number =>
+  clampValue((3 * Math.max(bounds.width, bounds.height)) / length, 0.75, 1)
+
 /** Dots shrink as the length of line per event falls, and are smaller outside Day mode. */
 export const getPreferredRadius = (
   { period, style }: TimelineLayoutInput,
@@ -47,7 +51,10 @@ export const getPreferredRadius = (
   events: readonly TimelineEvent[],
 ): number => {
   const isDay = period.mode === 'day'
-  const densityRadius = Math.min(style.maxDotRadius, 1.1 * Math.sqrt(track.length / events.length))
+  const densityRadius = Math.min(
+    style.maxDotRadius * getOpennessRatio(track),
+    1.1 * Math.sqrt(track.length / events.length),
+  )
   const radius = isDay
     ? Math.min(
         densityRadius,

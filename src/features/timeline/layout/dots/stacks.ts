@@ -33,10 +33,10 @@ export interface StackSet extends StackOptions {
 }
 
 /** The diameter of a stacked dot and the width of a bar, as a fraction of the pitch. */
-export const FILL_RATIO = 0.72
+export const FILL_RATIO = 0.76
 
 /** The least distance between slots of converging stacks, as a fraction of the pitch. */
-const MIN_SEPARATION_RATIO = 0.78
+const MIN_SEPARATION_RATIO = 0.8
 
 /** Stacks follow the direction of the line over this distance, so they fan out at a corner. */
 const NORMAL_REACH = 14

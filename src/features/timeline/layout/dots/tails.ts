@@ -15,7 +15,8 @@ import type { PlacedEvent } from '../types'
 export const MIN_TAIL_LENGTH = 4
 
 /** The distance between the vertices of a tail beside the line. */
-const SAMPLE_SPACING = 5
+const SAMPLE_SPACING = 9
+const MAX_SUBDIVISION_DEPTH = 3
 
 /** An all-day event has a tail from two days on. One day can last 25 hours. */
 export const hasTail = (event: TimelineEvent): boolean =>
@@ -32,23 +33,54 @@ export const getLanePoint = (track: Track, fraction: number, offset: number): Po
 export const isOnLine = (track: Track, dot: PlacedEvent): boolean =>
   getDistance(dot, getPointAtFraction(track.line, dot.startFraction)) === 0
 
+/** Outside a corner the curve is longer than the line, and needs more vertices to stay round. */
+const sampleOffsetCurve = (track: Track, start: number, end: number, offset: number): Point[] => {
+  const points = [getLanePoint(track, start, offset)]
+  const addVertex = (fromFraction: number, fraction: number, depth: number): void => {
+    const point = getLanePoint(track, fraction, offset)
+    if (
+      depth === MAX_SUBDIVISION_DEPTH ||
+      getDistance(points[points.length - 1], point) < 1.4 * SAMPLE_SPACING
+    ) {
+      points.push(point)
+      return
+    }
+    addVertex(fromFraction, (fromFraction + fraction) / 2, depth + 1)
+    addVertex((fromFraction + fraction) / 2, fraction, depth + 1)
+  }
+  const stepCount = Math.ceil(((end - start) * track.length) / SAMPLE_SPACING) || 1
+  const span = (end - start) / stepCount
+  for (let step = 0; step < stepCount; step++)
+    addVertex(start + step * span, start + (step + 1) * span, 0)
+  return points
+}
+
+const hasSharpTurn = (points: readonly Point[]): boolean =>
+  points.some((point, index) => {
+    if (index < 2) return false
+    const corner = points[index - 1]
+    const previous = points[index - 2]
+    return (
+      (point.x - corner.x) * (corner.x - previous.x) +
+        (point.y - corner.y) * (corner.y - previous.y) <=
+      0
+    )
+  })
+
 /**
- * Returns the curve at `offset` from the line. Inside a sharp corner that curve crosses itself;
- * the vertices of the loop are too near the line, and leaving them out cuts the corner.
+ * Returns the curve at `offset` from the line. Inside a sharp corner that curve doubles back in a
+ * loop; the vertices of the loop are too near the line, and leaving them out cuts the corner.
  */
 const getOffsetCurve = (track: Track, start: number, end: number, offset: number): Point[] => {
-  const stepCount = Math.ceil(((end - start) * track.length) / SAMPLE_SPACING) || 1
+  const points = sampleOffsetCurve(track, start, end, offset)
+  if (!hasSharpTurn(points)) return points
   const clearance = 0.85 * Math.abs(offset)
-  const cornerReach = (8 * Math.abs(offset)) / track.length
-  const points = [getLanePoint(track, start, offset)]
-  for (let step = 1; step <= stepCount; step++) {
-    const fraction = start + ((end - start) * step) / stepCount
-    const point = getLanePoint(track, fraction, offset)
-    if (!isNearLine(track, point, clearance, fraction - cornerReach, fraction + cornerReach)) {
-      points.push(point)
-    }
-  }
-  return points.length > 1 ? points : [points[0], getLanePoint(track, end, offset)]
+  const reach = (4 * Math.abs(offset)) / track.length
+  const clearPoints = points.filter(
+    (point, index) =>
+      index === 0 || !isNearLine(track, point, clearance, start - reach, end + reach),
+  )
+  return clearPoints.length > 1 ? clearPoints : points.slice(0, 2)
 }
 
 interface TailOptions {

@@ -4,12 +4,28 @@ import type { Point, Size } from '@/types/geometry'
 /** The side of a cell, in points. Coordinates are converted to cells with `>> 1`. */
 export const CELL_SIZE = 2
 
-/** Fractional bits of the fixed-point coordinates in `castRay`. */
-const RAY_PRECISION = 10
+/** `findSpan` looks this far beyond its reach, so that a caller can keep a gap at either end. */
+const SPAN_MARGIN = 4
+
+/** The distance between the samples of `castRay`. A thinner obstacle can be missed. */
+const RAY_STEP = 3
 
 export interface Span {
   left: number
   right: number
+}
+
+/** Returns the union of one word of each row. Boxes span two rows, so every second row is enough. */
+const mergeRows = (
+  words: Int32Array,
+  firstIndex: number,
+  lastIndex: number,
+  wordsPerRow: number,
+): number => {
+  const step = 2 * wordsPerRow
+  let bits = words[lastIndex]
+  for (let index = firstIndex; index < lastIndex; index += step) bits |= words[index]
+  return bits
 }
 
 /**
@@ -35,22 +51,18 @@ export class OccupancyGrid {
     return copy
   }
 
-  /** Adds the occupied cells of `other`, which has the same size. */
-  merge(other: OccupancyGrid): void {
-    const { words } = this
-    const otherWords = other.words
-    for (let index = words.length - 1; index >= 0; index--) words[index] |= otherWords[index]
-  }
-
-  /** Marks every cell that the box touches. */
+  /** Marks every cell that the box touches, in at least two rows. */
   fillBox(left: number, top: number, right: number, bottom: number): void {
     const { words, wordsPerRow, columnCount, rowCount } = this
-    const firstColumn = left > 0 ? left >> 1 : 0
+    let firstColumn = left >> 1
+    if (firstColumn < 0) firstColumn = 0
     let lastColumn = right >> 1
     if (lastColumn >= columnCount) lastColumn = columnCount - 1
-    const lastRow = bottom >> 1
-    const startIndex = (top > 0 ? top >> 1 : 0) * wordsPerRow
-    const endIndex = (lastRow < rowCount ? lastRow + 1 : rowCount) * wordsPerRow
+    const firstRow = top >> 1
+    let endRow = (bottom >> 1) + 1
+    if (endRow === firstRow + 1) endRow++
+    const startIndex = (firstRow > 0 ? firstRow : 0) * wordsPerRow
+    const endIndex = (endRow < rowCount ? endRow : rowCount) * wordsPerRow
     const lastWord = lastColumn >> 5
     let mask = -1 << firstColumn
     for (let word = firstColumn >> 5; word <= lastWord; word++) {
@@ -71,35 +83,47 @@ export class OccupancyGrid {
 
   /**
    * Returns the free horizontal span that contains `x` in the band from `top` to `bottom`, or null
-   * if the band is occupied at `x`. The search may stop `reach` points from `x`.
+   * if the band is occupied at `x`. The search on each side may stop at its reach from `x`.
    */
-  findSpan(x: number, top: number, bottom: number, reach: number): Span | null {
+  findSpan(
+    x: number,
+    top: number,
+    bottom: number,
+    leftReach: number,
+    rightReach: number,
+  ): Span | null {
     const { words, wordsPerRow, columnCount } = this
     const column = x >> 1
     const lastRow = bottom >> 1
     if (x < 0 || top < 0 || column >= columnCount || lastRow >= this.rowCount) return null
-    const startIndex = (top >> 1) * wordsPerRow
-    const endIndex = (lastRow + 1) * wordsPerRow
+    const firstIndex = (top >> 1) * wordsPerRow
+    const lastIndex = lastRow * wordsPerRow
     const centerWord = column >> 5
-    const bit = 1 << column
-    let centerBits = 0
-    for (let index = startIndex + centerWord; index < endIndex; index += wordsPerRow) {
-      centerBits |= words[index]
-      if (centerBits & bit) return null
-    }
+    const centerBits = mergeRows(
+      words,
+      firstIndex + centerWord,
+      lastIndex + centerWord,
+      wordsPerRow,
+    )
+    if (centerBits & (1 << column)) return null
 
-    const reachInCells = (reach >> 1) + 1
     let word = centerWord
     let bits = centerBits & ~(-1 << column)
-    while (bits === 0 && word > 0 && word << 5 > column - reachInCells) {
-      bits = this.mergeRows(startIndex + --word, endIndex)
+    while (bits === 0 && word > 0 && word << 6 > x - leftReach - SPAN_MARGIN) {
+      word--
+      bits = mergeRows(words, firstIndex + word, lastIndex + word, wordsPerRow)
     }
     const firstColumn = (word << 5) + 32 - Math.clz32(bits)
 
     word = centerWord
     bits = centerBits & (-1 << column)
-    while (bits === 0 && word < wordsPerRow - 1 && (word + 1) << 5 <= column + reachInCells) {
-      bits = this.mergeRows(startIndex + ++word, endIndex)
+    while (
+      bits === 0 &&
+      word < wordsPerRow - 1 &&
+      (word + 1) << 6 <= x + rightReach + SPAN_MARGIN
+    ) {
+      word++
+      bits = mergeRows(words, firstIndex + word, lastIndex + word, wordsPerRow)
     }
     const endColumn = (word << 5) + (bits === 0 ? 32 : 31 - Math.clz32(bits & -bits))
     return {
@@ -109,37 +133,30 @@ export class OccupancyGrid {
   }
 
   isBoxFree(left: number, top: number, right: number, bottom: number): boolean {
-    const span = this.findSpan(left, top, bottom, right - left)
+    const span = this.findSpan(left, top, bottom, 0, right - left)
     return span !== null && span.right >= right
   }
 
   /**
    * Returns the first distance from `origin` along `direction`, between `start` and `end`, at which
-   * a cell is occupied or the viewport ends; Infinity if there is none.
+   * a cell is occupied or the viewport ends; `end` if there is none.
    */
   castRay(origin: Point, direction: Point, start: number, end: number): number {
     const { words, wordsPerRow, columnCount, rowCount } = this
-    const unit = 1 << RAY_PRECISION
-    const stepX = (direction.x * unit) | 0
-    const stepY = (direction.y * unit) | 0
-    let x = ((origin.x + direction.x * start) * unit) >> 1
-    let y = ((origin.y + direction.y * start) * unit) >> 1
-    const stepCount = (end - start) >> 1
-    for (let step = 0; step <= stepCount; step++, x += stepX, y += stepY) {
-      const column = x >> RAY_PRECISION
-      const row = y >> RAY_PRECISION
-      const isOutside = column < 0 || row < 0 || column >= columnCount || row >= rowCount
-      if (isOutside || words[row * wordsPerRow + (column >> 5)] & (1 << column)) {
-        return start + step * CELL_SIZE
-      }
+    // Fixed-point coordinates: 512 units to a point, 1024 to a cell.
+    const unitX = (direction.x * 512) | 0
+    const unitY = (direction.y * 512) | 0
+    const stepX = unitX * RAY_STEP
+    const stepY = unitY * RAY_STEP
+    let x = ((origin.x * 512) | 0) + unitX * start
+    let y = ((origin.y * 512) | 0) + unitY * start
+    for (let distance = start; distance < end; distance += RAY_STEP, x += stepX, y += stepY) {
+      // The unsigned shift turns a negative coordinate into one beyond the last cell.
+      const column = x >>> 10
+      const row = y >>> 10
+      if (column >= columnCount || row >= rowCount) return distance
+      if (words[row * wordsPerRow + (column >> 5)] & (1 << column)) return distance
     }
-    return Infinity
-  }
-
-  private mergeRows(startIndex: number, endIndex: number): number {
-    const { words, wordsPerRow } = this
-    let bits = 0
-    for (let index = startIndex; index < endIndex; index += wordsPerRow) bits |= words[index]
-    return bits
+    return end
   }
 }

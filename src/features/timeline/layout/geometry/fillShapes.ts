@@ -2,10 +2,10 @@ import type { Point, Rect } from '@/types/geometry'
 import type { OccupancyGrid } from './OccupancyGrid'
 
 /** A diagonal stroke is covered with boxes whose shorter side is about this long. */
-const STAIR_SIZE = 4
+const STAIR_SIZE = 6
 
 /** Keeps an edge that lies exactly on a cell boundary out of the next cell. */
-export const EDGE_EPSILON = 0.001
+const EDGE_EPSILON = 0.001
 
 export const fillRect = (grid: OccupancyGrid, rect: Rect, paddingX = 0, paddingY = 0): void =>
   grid.fillBox(

@@ -1,4 +1,5 @@
 import type { Point, Rect, Size } from '@/types/geometry'
+import type { Segment } from '../types'
 
 export const clampValue = (value: number, min: number, max: number): number =>
   value < min ? min : value > max ? max : value
@@ -28,3 +29,13 @@ export const getRectBeyond = (anchor: Point, direction: Point, { width, height }
   width,
   height,
 })
+
+export const crossesRect = ({ from, to }: Segment, { x, y, width, height }: Rect): boolean => {
+  if (Math.max(from.x, to.x) < x || Math.min(from.x, to.x) > x + width) return false
+  if (Math.max(from.y, to.y) < y || Math.min(from.y, to.y) > y + height) return false
+  // The segment's line passes through the rectangle if it is no further from the centre than a corner.
+  const deltaX = to.x - from.x
+  const deltaY = to.y - from.y
+  const centerOffset = deltaX * (y + height / 2 - from.y) - deltaY * (x + width / 2 - from.x)
+  return 2 * Math.abs(centerOffset) <= Math.abs(deltaX) * height + Math.abs(deltaY) * width
+}

@@ -1,5 +1,6 @@
-import type { Point } from '@/types/geometry'
-import { getDistance } from '@/utils/polyline'
+import type { Point, Rect } from '@/types/geometry'
+import { getBounds, getDistance } from '@/utils/polyline'
+import { clampValue } from './rects'
 
 /** 1 is the side that `getNormalAtFraction` points to. */
 export type Side = 1 | -1
@@ -8,6 +9,7 @@ export type Side = 1 | -1
 export interface Track {
   line: readonly Point[]
   length: number
+  bounds: Rect
   /** The outside of the line's large bends, at equal steps along it. */
   outerSides: readonly Side[]
 }
@@ -15,18 +17,25 @@ export interface Track {
 const CHORD_COUNT = 40
 
 /** The outer side changes only where the line turns back by more than this, in radians. */
-const MIN_BEND_ANGLE = 3.1
+const MIN_BEND_ANGLE = 1.75
 
-/** Returns the direction of each chord as a continuous angle, which grows on a clockwise turn. */
+/** A corner counts for at most this angle per chord, so a zigzag keeps one outer side. */
+const MAX_CHORD_TURN = 0.8
+
+/** Returns the total turn up to each chord, which grows on a clockwise bend. */
 const getHeadings = (line: readonly Point[]): number[] => {
   const step = (line.length - 1) / CHORD_COUNT
   const headings: number[] = []
+  let heading = 0
+  let previousAngle = 0
   for (let index = 0; index < CHORD_COUNT; index++) {
     const from = line[Math.round(index * step)]
     const to = line[Math.round((index + 1) * step)]
     const angle = Math.atan2(to.y - from.y, to.x - from.x)
-    const turnCount = index === 0 ? 0 : Math.round((headings[index - 1] - angle) / (2 * Math.PI))
-    headings.push(angle + 2 * Math.PI * turnCount)
+    const turn = ((angle - previousAngle + 3 * Math.PI) % (2 * Math.PI)) - Math.PI
+    if (index > 0) heading += clampValue(turn, -MAX_CHORD_TURN, MAX_CHORD_TURN)
+    headings.push(heading)
+    previousAngle = angle
   }
   return headings
 }
@@ -74,6 +83,7 @@ const getSpacing = (line: readonly Point[]): number => {
 export const createTrack = (line: readonly Point[]): Track => ({
   line,
   length: Math.max(1, getSpacing(line) * (line.length - 1)),
+  bounds: getBounds(line),
   outerSides: getOuterSides(line),
 })
 

@@ -1,54 +1,103 @@
 import type { Track } from '../geometry/track'
-import { cloneObstacles, type Obstacles } from '../obstacles'
-import { getTextMetrics } from '../text/textWidth'
+import { cloneObstacles, createFallbackObstacles, type Obstacles } from '../obstacles'
 import type { PlacedEvent, PlacedLabel, TimelineLayoutInput } from '../types'
-import { LabelPlacer, MAX_LABEL_WIDTH_IN_EMS, type LabelOptions } from './LabelPlacer'
-import { isUpcoming } from './highlights'
+import { LabelPlacer } from './LabelPlacer'
+import { getLabelMetrics, type LabelOptions } from './labelRequest'
+import { arrangeInTiers, countTierRows, isFlat } from './tiers'
 
-const SHARED_OPTIONS = { sideCost: 4, requiresLeader: false }
+/** Strategies, from the most generous to the one that fits the most names. */
 const SPACIOUS: LabelOptions = {
-  ...SHARED_OPTIONS,
-  maxWidthInEms: MAX_LABEL_WIDTH_IN_EMS,
+  maxWidthInEms: 11,
+  reachInEms: 8,
+  sideCost: 4,
   includesTime: true,
+  allowsCrossing: true,
 }
-const COMPACT: LabelOptions = { ...SHARED_OPTIONS, maxWidthInEms: 8, includesTime: false }
-const MINIMAL: LabelOptions = { ...SHARED_OPTIONS, maxWidthInEms: 0, includesTime: false }
+const COMPACT: LabelOptions = { maxWidthInEms: 8, reachInEms: 8, sideCost: 4, allowsCrossing: true }
+const MINIMAL: LabelOptions = { maxWidthInEms: 0, reachInEms: 8, sideCost: 4 }
+const DISTANT: LabelOptions = {
+  maxWidthInEms: 0,
+  reachInEms: 12,
+  sideCost: 4,
+  allowsCrossing: true,
+}
 
-/** Bounds the time of one layout: no attempt starts after this many labels have been tried. */
-const SEARCH_BUDGET = 44
+/** Places labels in tiers first, and the rest wherever there is room. */
+const TIERED: LabelOptions = { ...MINIMAL, maxWidthInEms: 8 }
+const TIER_WIDTH_IN_EMS = 14
+const MIN_TIER_WIDTH_IN_EMS = 6.5
+const MIN_TIER_ROW_COUNT = 5
+const MAX_TIERED_COUNT = 22
 
-/** Bounds the time spent on a period whose names cannot all fit. */
+/** Above this number of events, one attempt is made and no leader crosses another. */
+const MAX_RETRIED_COUNT = 22
+
+/** An attempt ends after this many labels have failed. */
 const MAX_FAILURE_COUNT = 24
 
 interface Attempt {
   placer: LabelPlacer
   failedDots: PlacedEvent[]
-  score: number
 }
 
 /** Current and upcoming events in order of start, then finished events from the latest back. */
 const sortByPriority = (dots: readonly PlacedEvent[], priorityTime: number): PlacedEvent[] => [
-  ...dots.filter(dot => isUpcoming(dot.event, priorityTime)),
-  ...dots.filter(dot => !isUpcoming(dot.event, priorityTime)).reverse(),
+  ...dots.filter(dot => dot.event.end > priorityTime),
+  ...dots.filter(dot => dot.event.end <= priorityTime).reverse(),
 ]
 
-/** Skips the options that the number of labels rules out. */
-const getOptionSequence = (
-  input: TimelineLayoutInput,
+/** Returns the strategies to try in turn, without those that the number of labels rules out. */
+const getStrategies = (
+  { style, viewport }: TimelineLayoutInput,
   track: Track,
   labelCount: number,
 ): LabelOptions[] => {
-  const { fontSize, lineHeight } = getTextMetrics('label', input.style.fontScale)
-  const areaRatio =
-    (labelCount * 8 * fontSize * lineHeight) / (input.viewport.width * input.viewport.height)
-  if (areaRatio > 0.3) return [MINIMAL, MINIMAL, MINIMAL]
-  const isCrowded = areaRatio > 0.2 || track.length / labelCount < 2 * lineHeight
-  return isCrowded ? [COMPACT, MINIMAL, MINIMAL, MINIMAL] : [SPACIOUS, COMPACT, MINIMAL, MINIMAL]
+  const { fontSize, lineHeight } = getLabelMetrics(style.fontScale).title
+  const lengthPerLabel = track.length / labelCount
+  // The share of the viewport that labels of eight font sizes and the line would cover.
+  const coverage =
+    ((labelCount * 8 * fontSize + track.length) * lineHeight) / (viewport.width * viewport.height)
+  const allowsTiers = isFlat(track) && countTierRows(viewport, lineHeight) >= MIN_TIER_ROW_COUNT
+  const isRetried = labelCount <= MAX_RETRIED_COUNT
+  if (allowsTiers && lengthPerLabel < 3 * fontSize) return isRetried ? [TIERED, DISTANT] : [TIERED]
+  if (!isRetried) return [coverage > 0.35 ? MINIMAL : { ...COMPACT, allowsCrossing: false }]
+  if (coverage > 0.7) return [DISTANT]
+  if (coverage > 0.35) return [DISTANT, DISTANT, DISTANT]
+  if (coverage > 0.24 || lengthPerLabel < 2 * lineHeight) return [COMPACT, DISTANT, DISTANT]
+  return allowsTiers
+    ? [{ ...SPACIOUS, allowsCrossing: false }, TIERED, DISTANT]
+    : [SPACIOUS, DISTANT, DISTANT]
+}
+
+/** Places as many of the first dots of `order` in tiers as there are rows, and returns the rest. */
+const placeTiers = (
+  input: TimelineLayoutInput,
+  obstacles: Obstacles,
+  placer: LabelPlacer,
+  order: readonly PlacedEvent[],
+): PlacedEvent[] => {
+  const { title, time } = getLabelMetrics(input.style.fontScale)
+  const slots = arrangeInTiers(
+    order.slice(0, Math.min(MAX_TIERED_COUNT, 2 * countTierRows(input.viewport, title.lineHeight))),
+    [obstacles.forLeaders, createFallbackObstacles(input, order, [])],
+    input.viewport,
+    MIN_TIER_WIDTH_IN_EMS * title.fontSize,
+  )
+  const upperCount = slots.filter(slot => slot.side < 0).length
+  const includesTime =
+    Math.max(upperCount, slots.length - upperCount) <
+    countTierRows(input.viewport, title.lineHeight + time.lineHeight)
+  const options = { ...TIERED, maxWidthInEms: TIER_WIDTH_IN_EMS, includesTime }
+  const placedDots = new Set(
+    slots.filter(slot => placer.placeLabel(slot.dot, options, slot)).map(slot => slot.dot),
+  )
+  return order.filter(dot => !placedDots.has(dot))
 }
 
 /**
  * Labels as many of `dots` as possible. While some fail, it starts again with narrower labels and
- * the failed ones first, and keeps the attempt that names the most upcoming events.
+ * the failed ones first. It keeps the attempt that misses the least: above all the current or next
+ * event, then upcoming ones.
  */
 export const placeAllLabels = (
   input: TimelineLayoutInput,
@@ -56,30 +105,34 @@ export const placeAllLabels = (
   obstacles: Obstacles,
   dots: readonly PlacedEvent[],
 ): PlacedLabel[] => {
-  const { priorityTime } = input
-  const runAttempt = (order: readonly PlacedEvent[], options: LabelOptions): Attempt => {
+  let order = sortByPriority(dots, input.priorityTime)
+  const [firstDot] = order
+
+  const runAttempt = (options: LabelOptions): Attempt => {
     const placer = new LabelPlacer(input, track, cloneObstacles(obstacles), dots)
     const failedDots: PlacedEvent[] = []
-    let score = 0
-    for (const dot of order) {
-      if (failedDots.length < MAX_FAILURE_COUNT && placer.placeLabel(dot, options)) {
-        score += isUpcoming(dot.event, priorityTime) ? dots.length : 1
-      } else failedDots.push(dot)
+    for (const dot of options === TIERED ? placeTiers(input, obstacles, placer, order) : order) {
+      const dotOptions = dot === firstDot ? { ...options, allowsCrossing: true } : options
+      if (failedDots.length >= MAX_FAILURE_COUNT || !placer.placeLabel(dot, dotOptions))
+        failedDots.push(dot)
     }
-    return { placer, failedDots, score }
+    return { placer, failedDots }
   }
+  const getLoss = ({ failedDots }: Attempt): number =>
+    (failedDots.includes(firstDot) ? 2 * dots.length : 0) +
+    failedDots.length +
+    failedDots.filter(dot => dot.event.end > input.priorityTime).length
 
-  const [firstOptions, ...retryOptions] = getOptionSequence(input, track, dots.length)
-  let order = sortByPriority(dots, priorityTime)
-  let latest = runAttempt(order, firstOptions)
+  const [firstStrategy, ...retryStrategies] = getStrategies(input, track, dots.length)
+  let latest = runAttempt(firstStrategy)
   let best = latest
-  for (const [retryIndex, options] of retryOptions.entries()) {
-    const { failedDots } = latest
-    if (failedDots.length === 0 || (retryIndex + 1) * dots.length > SEARCH_BUDGET) break
-    // The current or next event stays first, so that it is always named.
-    order = [...new Set([order[0], ...failedDots, ...order])]
-    latest = runAttempt(order, options)
-    if (latest.score > best.score) best = latest
+  for (const strategy of retryStrategies) {
+    if (latest.failedDots.length === 0) break
+    order = [...new Set([firstDot, ...latest.failedDots, ...order])]
+    latest = runAttempt(strategy)
+    if (getLoss(latest) < getLoss(best)) best = latest
   }
+  // Tiers are placed by position, not by priority, so they can miss the first event.
+  if (firstStrategy === TIERED && best.failedDots.includes(firstDot)) best = runAttempt(MINIMAL)
   return best.placer.finishLabels()
 }

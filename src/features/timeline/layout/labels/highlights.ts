@@ -25,10 +25,6 @@ interface Candidate {
   score: number
 }
 
-/** An event of zero duration is upcoming until its start. */
-export const isUpcoming = (event: TimelineEvent, priorityTime: number): boolean =>
-  event.end > priorityTime
-
 const countTitles = (events: readonly TimelineEvent[]): Map<string, number> => {
   const counts = new Map<string, number>()
   for (let index = 0; index < events.length; index++) {
@@ -82,7 +78,6 @@ const takeBestCandidate = (candidates: Candidate[]): Candidate => {
 /**
  * Offers the most notable of `events` to `placeLabel`, which returns whether it placed one. Long
  * and one-off events come first; each label lowers the score of its neighbours and of its title.
- * In Day and Week mode the current or next event precedes them.
  */
 export const labelHighlights = (
   events: readonly TimelineEvent[],

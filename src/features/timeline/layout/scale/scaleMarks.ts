@@ -13,7 +13,7 @@ const TICK_START = 2
 const TICK_END = 7
 
 /** Text may move this much further out to clear a lane. */
-const TEXT_SHIFTS = [0, 4, 10, 18, 28]
+const TEXT_SHIFTS = [0, 4, 10, 19]
 
 const TEXT_PADDING = 2
 
@@ -64,7 +64,7 @@ export const placeScaleMarks = (
   return getScaleSteps(period, track.length / metrics.fontSize, formatOptions).flatMap(step => {
     const mark = placeMark(step.time, step.text)
     if (!mark) return []
-    fillRect(obstacles.forText, mark.textRect, TEXT_PADDING, 1)
+    fillRect(obstacles.forText, mark.textRect, 2 * TEXT_PADDING, 1)
     fillRect(obstacles.forLeaders, mark.textRect)
     fillSegment(obstacles.forText, mark.tick.from, mark.tick.to, 0.5)
     return [mark]

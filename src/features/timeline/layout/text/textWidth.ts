@@ -13,7 +13,7 @@ const ELLIPSIS_CODE = 0x2026
 
 /** Covers positive kerning and the rounding of glyph positions to pixels. */
 const SLACK_RATIO = 1.015
-const SLACK = 1
+const SLACK = 0.5
 
 /**
  * Upper estimates for the characters that system fonts render, as [last code unit, advance].
@@ -68,9 +68,9 @@ export const getTextMetrics = (
 })
 
 const toWidth = (advance: number, metrics: TextMetrics): number =>
-  (advance / 1000) * metrics.fontSize * SLACK_RATIO + SLACK
+  Math.ceil((advance / 1000) * metrics.fontSize * SLACK_RATIO + SLACK)
 
-/** Returns a width in which `text` fits on one line. */
+/** Returns a whole number of points in which `text` fits on one line. */
 export const measureText = (text: string, metrics: TextMetrics): number => {
   const { advances } = metrics
   let advance = 0

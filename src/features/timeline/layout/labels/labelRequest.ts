@@ -1,0 +1,74 @@
+import type { Point } from '@/types/geometry'
+import type { OccupancyGrid } from '../geometry/OccupancyGrid'
+import { getTextMetrics, measurePrefix, measureText, type TextMetrics } from '../text/textWidth'
+import type { PlacedEvent } from '../types'
+import type { LabelRequest } from './labelSearch'
+import { getFan } from './rays'
+
+export interface LabelMetrics {
+  title: TextMetrics
+  time: TextMetrics
+}
+
+export interface LabelOptions {
+  /** The width to claim at first, in font sizes. Labels widen later into the room that is left. */
+  maxWidthInEms: number
+  /** The greatest distance from the dot, in font sizes. */
+  reachInEms: number
+  /** The cost of the side opposite to the dot's `labelSide`, in points of distance. */
+  sideCost: number
+  /** Claims room for the start time at once. Otherwise it is added later where it fits. */
+  includesTime?: boolean
+  requiresLeader?: boolean
+  /** Lets a leader cross another leader or a scale label when it has no other way. */
+  allowsCrossing?: boolean
+}
+
+/** A title is never cut shorter than this. */
+const MIN_CHARACTER_COUNT = 8
+
+export const getLabelMetrics = (fontScale: number): LabelMetrics => ({
+  title: getTextMetrics('label', fontScale),
+  time: getTextMetrics('caption', fontScale),
+})
+
+/** Returns the request for the title alone. `normal` points to the left of the line. */
+export const createLabelRequest = (
+  dot: PlacedEvent,
+  normal: Point,
+  options: LabelOptions,
+  metrics: TextMetrics,
+  textObstacles: OccupancyGrid,
+): LabelRequest => {
+  const { title } = dot.event
+  const titleWidth = measureText(title, metrics)
+  const minWidth =
+    title.length <= MIN_CHARACTER_COUNT
+      ? titleWidth
+      : Math.min(titleWidth, measurePrefix(title, MIN_CHARACTER_COUNT, metrics))
+  const maxWidth = Math.round(options.maxWidthInEms * metrics.fontSize)
+  return {
+    centerX: Math.round(dot.x),
+    centerY: Math.round(dot.y),
+    dot,
+    dotReach: Math.round(dot.radius + dot.outlineWidth),
+    fan: getFan(dot.labelSide === 'left' ? normal : { x: -normal.x, y: -normal.y }),
+    sideCost: options.sideCost,
+    titleWidth,
+    minWidth,
+    width: Math.max(minWidth, Math.min(titleWidth, maxWidth)),
+    height: Math.ceil(metrics.lineHeight),
+    textObstacles,
+  }
+}
+
+/** Returns `request` with a row for `timeText`. A title is not cut to make room for its time. */
+export const addTimeRow = (
+  request: LabelRequest,
+  timeText: string,
+  metrics: LabelMetrics,
+): LabelRequest => {
+  const width = Math.max(request.width, measureText(timeText, metrics.time))
+  const height = Math.ceil(metrics.title.lineHeight + metrics.time.lineHeight)
+  return { ...request, minWidth: width, width, height }
+}
