@@ -13,6 +13,8 @@ const UNTRANSPILED_PACKAGES = [
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
+  // Metro bundles this package's source; its CommonJS build breaks worklets.
+  moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testMatch: ['**/*.test.ts?(x)'],
   testEnvironment: '<rootDir>/test/jest/environment.js',

@@ -11,6 +11,10 @@ const findChromium = (): string => {
   return path
 }
 
+const TIME_ZONE = 'Europe/Berlin'
+// Sample events are generated in Node, in the zone that the browser uses.
+process.env.TZ = TIME_ZONE
+
 const port = Number(process.env.PREVIEW_PORT ?? 5190)
 // Each port has its own output directory, so runs on different ports need no Vite process lock.
 const viteOptions = `--config dev/vite.config.mts --outDir ../build/preview-${port} --bypass-lock --logLevel error`
@@ -27,7 +31,7 @@ export default defineConfig({
     viewport: { width: 393, height: 852 },
     hasTouch: true,
     locale: 'en-GB',
-    timezoneId: 'Europe/Berlin',
+    timezoneId: TIME_ZONE,
     launchOptions: { executablePath: findChromium() },
   },
   projects: [

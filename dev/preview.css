@@ -47,7 +47,7 @@ body {
 }
 
 /* React Native mirrors `textAlign: 'left'` in right-to-left layouts; react-native-web does not. */
-[dir='rtl'] [class*='r-textAlign-fdjqy7'] {
+[dir='rtl'] [class*='fdjqy7'] {
   text-align: right;
 }
 
@@ -110,4 +110,8 @@ body {
 /* A multiline input grows with its text, as on a phone. */
 textarea {
   field-sizing: content;
+}
+
+textarea:focus {
+  outline: 0;
 }

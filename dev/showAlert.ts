@@ -14,7 +14,12 @@ export const showAlert = ({ title, message, confirmLabel, cancelLabel }: Confirm
       createElement('button', { textContent: cancelLabel, value: 'cancel' }),
     )
     const dialog = document.createElement('dialog')
-    Object.assign(dialog, { className: 'alert', role: 'alertdialog', ariaLabel: title })
+    Object.assign(dialog, {
+      className: 'alert',
+      role: 'alertdialog',
+      ariaLabel: title,
+      dir: 'auto',
+    })
     dialog.append(form)
     dialog.addEventListener('close', () => {
       dialog.remove()

@@ -1,8 +1,10 @@
-import type { CalendarRef, EventRef } from '@/types/calendar'
+import type { CalendarRef, EventRef, TimelineEvent } from '@/types/calendar'
 import { DRAWING_POINT_COUNT, type Drawing } from '@/types/drawing'
 import type { Point } from '@/types/geometry'
 import type { Mode } from '@/types/mode'
+import { DEFAULT_DAY_HOURS } from '@/utils/dayHours'
 import { getPolylineLength, resamplePolyline } from '@/utils/polyline'
+import { toTimelineEvents } from '@/utils/timelineEvents'
 
 /** Wednesday 10 February 2027, 09:00 in Europe/Berlin. */
 export const DEFAULT_NOW = '2027-02-10T09:00:00+01:00'
@@ -56,3 +58,11 @@ export const createDrawing = (mode: Mode, controlPoints: Point[] = HORIZONTAL_LI
   const points = resamplePolyline(controlPoints, DRAWING_POINT_COUNT)
   return { mode, points, length: getPolylineLength(points), updatedAt: DEFAULT_NOW }
 }
+
+export const DEFAULT_PERIOD_SETTINGS = { ...DEFAULT_DAY_HOURS, weekStart: 1 } as const
+
+export const FORMAT_OPTIONS = { uses24HourClock: true, isMonthFirst: false }
+
+/** Like `createEvent`, but validated and with numeric bounds. */
+export const createTimelineEvent = (...parameters: Parameters<typeof createEvent>): TimelineEvent =>
+  toTimelineEvents([createEvent(...parameters)], [HOME_CALENDAR, WORK_CALENDAR])[0]

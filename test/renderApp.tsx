@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { Profiler } from 'react'
 import { AppState } from 'react-native'
 import { App } from '../App'
 import { DEFAULT_NOW } from './builders'
@@ -14,8 +15,15 @@ export const setViewSize = async (testID: string, width = 390, height = 520) => 
   await advanceTime()
 }
 
+/** Called for each React commit of the app. */
+export const onAppCommit = jest.fn()
+
 export const mountApp = async services => {
-  render(<App services={services} />)
+  render(
+    <Profiler id="app" onRender={onAppCommit}>
+      <App services={services} />
+    </Profiler>,
+  )
   await advanceTime()
   await setViewSize('timeline-body')
 }

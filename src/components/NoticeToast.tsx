@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native'
 import Animated, { FadeIn } from 'react-native-reanimated'
 import { useNoticeStore } from '@/store/appContext'
 import { MAX_CONTENT_WIDTH, radii, spacing } from '@/theme/metrics'
+import { BAR_MAX_FONT_SCALE } from '@/theme/typography'
 import { useColors } from '@/theme/useColors'
 import { AppText } from './AppText'
 import { TextButton } from './TextButton'
@@ -32,11 +33,17 @@ export const NoticeToast = () => {
     <Animated.View
       entering={FadeIn}
       style={[styles.toast, { backgroundColor: colors.inverseBackground }]}>
-      <AppText role="alert" variant="callout" color="inverseText" style={styles.text}>
+      <AppText
+        role="alert"
+        variant="callout"
+        maxScale={BAR_MAX_FONT_SCALE}
+        color="inverseText"
+        style={styles.text}>
         {notice.text}
       </AppText>
       <TextButton
         variant="subtitle"
+        maxScale={BAR_MAX_FONT_SCALE}
         color="inverseAccent"
         label={notice.action?.label ?? 'OK'}
         onPress={handlePress}

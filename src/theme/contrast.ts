@@ -1,8 +1,7 @@
 import { colord, extend } from 'colord'
 import a11yPlugin from 'colord/plugins/a11y'
-import mixPlugin from 'colord/plugins/mix'
 
-extend([a11yPlugin, mixPlugin])
+extend([a11yPlugin])
 
 const MIN_MARK_CONTRAST = 2
 const LIGHTNESS_STEP = 0.05
@@ -15,8 +14,12 @@ export const getVisibleColor = (color: string, background: string): string => {
   return candidate.toHex()
 }
 
-const FADE_RATIO = 0.55
+const FADED_OPACITY = 0.45
 
 /** Blends `color` into `background`. Unlike opacity, it hides what lies underneath. */
-export const getFadedColor = (color: string, background: string): string =>
-  colord(color).mix(background, FADE_RATIO).toHex()
+export const getFadedColor = (color: string, background: string): string => {
+  const [front, back] = [colord(color).toRgb(), colord(background).toRgb()]
+  const blendChannel = (channel: 'r' | 'g' | 'b') =>
+    back[channel] + (front[channel] - back[channel]) * FADED_OPACITY
+  return colord({ r: blendChannel('r'), g: blendChannel('g'), b: blendChannel('b') }).toHex()
+}

@@ -12,11 +12,11 @@ const { sin, cos, PI } = Math
 export const SAMPLE_LINES = {
   day: sampleCurve(t => [
     -0.68 * cos(2.6 * PI * t + 0.5),
-    2 * t - 1 + 0.13 * sin(5.2 * PI * t + 4.1),
+    2 * t - 1 + 0.085 * sin(5.2 * PI * t + 1),
   ]),
   week: sampleCurve(t => [
     -0.6 * cos(3.4 * PI * t + 0.7),
-    2 * t - 1 + 0.09 * sin(6.8 * PI * t + 4.5),
+    2 * t - 1 + 0.07 * sin(6.8 * PI * t + 1.4),
   ]),
   month: sampleCurve(t => [
     (0.75 - 0.5 * t) * sin(3.2 * PI * t),

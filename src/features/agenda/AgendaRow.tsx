@@ -16,7 +16,7 @@ import type { AgendaItem } from './agendaItems'
 
 const ROW_PADDING = 9
 
-/** Rows have known heights, so that a year's list can open at today without rendering the past. */
+/** Rows have known heights, so that the sheet can fit a short list without measuring it. */
 export const getRowHeight = (item: AgendaItem, fontScale: number): number => {
   const titleHeight = item.kind === 'event' ? textStyles.body.lineHeight : 0
   const spaceAbove = item.kind === 'date' ? spacing.xs : 0

@@ -1,26 +1,21 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet'
 import { useMemo, useState } from 'react'
-import { useWindowDimensions } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { HeaderAction, ScreenHeader } from '@/components/ScreenHeader'
 import { Sheet, useCloseSheet } from '@/components/Sheet'
+import { TextButton } from '@/components/TextButton'
 import { EventSheet } from '@/features/event/details/EventSheet'
+import { useClockStore } from '@/store/appContext'
 import { spacing } from '@/theme/metrics'
 import { useFontScale } from '@/theme/useFontScale'
 import type { TimelineEvent } from '@/types/calendar'
-import { findInitialIndex, type AgendaItem } from './agendaItems'
+import { countPastItems, type AgendaItem } from './agendaItems'
 import { AgendaRow, getRowHeight } from './AgendaRow'
 
 /** The sheet's handle and header. */
 const CHROME_HEIGHT = 74
 const MAX_HEIGHT_RATIO = 0.85
-
-/** Returns the top of each row, followed by the total height. */
-const getRowOffsets = (items: readonly AgendaItem[], fontScale: number): number[] => {
-  const offsets = [0]
-  items.forEach((item, index) => offsets.push(offsets[index] + getRowHeight(item, fontScale)))
-  return offsets
-}
 
 const DoneAction = () => <HeaderAction label="Done" isPrimary onPress={useCloseSheet()} />
 
@@ -36,40 +31,40 @@ export const AgendaSheet = ({ title, items, onClose }: AgendaSheetProps) => {
   const paddingBottom = useSafeAreaInsets().bottom + spacing.md
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO
   const [selectedEvent, setSelectedEvent] = useState<TimelineEvent | null>(null)
-  const offsets = useMemo(() => getRowOffsets(items, fontScale), [items, fontScale])
-
-  const fullHeight = CHROME_HEIGHT + offsets[items.length] + paddingBottom
-  const height = Math.min(fullHeight, maxHeight)
-  // The list cannot scroll beyond the row at which its end comes into view.
-  const [initialIndex] = useState(() =>
-    Math.min(
-      findInitialIndex(items, Date.now()),
-      offsets.filter(offset => offset <= fullHeight - height).length - 1,
-    ),
+  const listHeight = useMemo(
+    () => items.reduce((sum, item) => sum + getRowHeight(item, fontScale), 0),
+    [items, fontScale],
   )
-  const getItemLayout = (_: unknown, index: number) => ({
-    index,
-    offset: offsets[index],
-    length: offsets[index + 1] - offsets[index],
-  })
+  const fullHeight = CHROME_HEIGHT + listHeight + paddingBottom
+
+  // A long list starts at today. An initial scroll position would not hold, because the sheet
+  // keeps its list at the top while it opens.
+  const [showsPast, setShowsPast] = useState(fullHeight <= maxHeight)
+  const skippedCount = useClockStore(state => (showsPast ? 0 : countPastItems(items, state.now)))
+  const shownItems = useMemo(() => items.slice(skippedCount), [items, skippedCount])
+
   const renderRow = ({ item, index }: { item: AgendaItem; index: number }) => (
     <AgendaRow
       item={item}
       height={getRowHeight(item, fontScale)}
-      startsCard={items[index - 1]?.kind !== 'event'}
-      endsCard={items[index + 1]?.kind !== 'event'}
+      startsCard={shownItems[index - 1]?.kind !== 'event'}
+      endsCard={shownItems[index + 1]?.kind !== 'event'}
       onPressEvent={setSelectedEvent}
     />
   )
+  const pastButton = (
+    <View style={styles.pastButton}>
+      <TextButton variant="subtitle" label="Show earlier days" onPress={() => setShowsPast(true)} />
+    </View>
+  )
 
   return (
-    <Sheet accessibilityLabel={title} height={height} onClose={onClose}>
+    <Sheet accessibilityLabel={title} height={Math.min(fullHeight, maxHeight)} onClose={onClose}>
       <ScreenHeader title={title} trailing={<DoneAction />} />
       <BottomSheetFlatList
-        data={items}
+        data={shownItems}
         renderItem={renderRow}
-        getItemLayout={getItemLayout}
-        initialScrollIndex={initialIndex}
+        ListHeaderComponent={skippedCount > 0 ? pastButton : undefined}
         initialNumToRender={16}
         windowSize={5}
         contentContainerStyle={{ paddingHorizontal: spacing.md, paddingBottom }}
@@ -78,3 +73,7 @@ export const AgendaSheet = ({ title, items, onClose }: AgendaSheetProps) => {
     </Sheet>
   )
 }
+
+const styles = StyleSheet.create({
+  pastButton: { alignItems: 'center' },
+})

@@ -50,8 +50,8 @@ export const listByDate = (events: readonly TimelineEvent[], period: Period): Ag
   return items
 }
 
-/** Returns the index at which the list opens: the first date from today on, or the top. */
-export const findInitialIndex = (items: readonly AgendaItem[], now: number): number => {
+/** Returns the number of items before the first date from today on; 0 if there is no such date. */
+export const countPastItems = (items: readonly AgendaItem[], now: number): number => {
   const todayStart = startOfDay(now).getTime()
   return Math.max(
     0,

@@ -24,13 +24,16 @@ const getClockPoint = (turns: number, radius = 1): Point => ({
   y: -radius * Math.cos(turns * TURN),
 })
 
+/** The wave runs downward, which gives it the most length on a phone. */
+const getWavePoint = (t: number): Point => {
+  const phase = (0.08 + 1.3 * t) * TURN
+  // The second harmonic rounds the bends.
+  return { x: -0.32 * Math.cos(phase), y: t + 0.04 * Math.sin(2 * phase) }
+}
+
 export const PRESETS: readonly Preset[] = [
   { name: 'Line', points: sampleCurve(t => ({ x: t, y: 0 })) },
-  // The wave runs downward, which gives it the most length on a phone.
-  {
-    name: 'Wave',
-    points: sampleCurve(t => ({ x: -0.3 * Math.cos((0.1 + 1.3 * t) * TURN), y: t })),
-  },
+  { name: 'Wave', points: sampleCurve(getWavePoint) },
   { name: 'Ring', points: sampleCurve(t => getClockPoint(0.03 + 0.94 * t)) },
   { name: 'Spiral', points: sampleCurve(t => getClockPoint(1.85 * t, 1 - 0.78 * t)) },
   { name: 'Arch', points: sampleCurve(t => getClockPoint(0.5 * t - 0.25)) },

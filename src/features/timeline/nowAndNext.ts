@@ -2,7 +2,7 @@ import type { RangeEvents } from '@/store/useRangeEvents'
 import type { TimelineEvent } from '@/types/calendar'
 import type { Period } from '@/types/time'
 import { formatDuration } from '@/utils/dateFormat'
-import { containsTime, DAY_MS } from '@/utils/timeRange'
+import { containsTime, HOUR_MS } from '@/utils/timeRange'
 import { formatEventCount } from './periodText'
 
 export interface NowAndNext {
@@ -11,6 +11,8 @@ export interface NowAndNext {
   /** The calendar colour, when the card names an event. */
   color?: string
 }
+
+const MIN_BLOCK_DURATION_MS = 4 * HOUR_MS
 
 const CURRENT_PERIOD_NAMES = {
   day: 'Today',
@@ -40,8 +42,9 @@ export const getNowAndNext = (
   // Of overlapping events, the one that started last is usually the one being attended.
   const running = events.filter(event => !event.allDay && containsTime(event, now)).at(-1)
   const next = events.find(event => event.start > now)
-  // A trip of several days must not hide the appointments inside it.
-  if (running && (running.end - running.start < DAY_MS || !next)) {
+  // A shift or a trip must not hide the appointments inside it.
+  const isLongBlock = running && running.end - running.start >= MIN_BLOCK_DURATION_MS
+  if (running && !(isLongBlock && next && next.start < running.end)) {
     return toCard(running, `Now · ${formatDuration(running.end - now)} left`)
   }
   if (next) return toCard(next, `Next · in ${formatDuration(next.start - now)}`)

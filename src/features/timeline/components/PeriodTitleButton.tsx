@@ -10,10 +10,16 @@ import { spacing } from '@/theme/metrics'
 import { BAR_MAX_FONT_SCALE, textStyles } from '@/theme/typography'
 import { useTextStyle } from '@/theme/useFontScale'
 import type { Period } from '@/types/time'
+import { getTextMetrics, measureText } from '../layout/text/textWidth'
 import { getPeriodTitle } from '../periodText'
 
-/** An upper bound on the mean advance of Inter ExtraBold in period titles, in em. */
-const TITLE_ADVANCE_EM = 0.65
+/** Only the label font has metrics. Inter ExtraBold is at most this much wider. */
+const EXTRA_BOLD_WIDTH_RATIO = 1.06
+
+const measureTitle = (title: string): number => {
+  const metrics = getTextMetrics('label', textStyles.title.fontSize / textStyles.label.fontSize)
+  return measureText(title, metrics) * EXTRA_BOLD_WIDTH_RATIO
+}
 
 interface PeriodTitleButtonProps {
   period: Period
@@ -26,8 +32,7 @@ export const PeriodTitleButton = ({ period, rangeEvents, onPress }: PeriodTitleB
   const { title, subtitle } = getPeriodTitle(period, rangeEvents, now, useRegionalSettings())
   const [size, handleLayout] = useViewSize()
   // The title shrinks to fit, at a constant line height, so that the canvas keeps its size.
-  const titleWidth = title.length * TITLE_ADVANCE_EM * textStyles.title.fontSize
-  const maxScale = Math.min(BAR_MAX_FONT_SCALE, (size?.width ?? Infinity) / titleWidth)
+  const maxScale = Math.min(BAR_MAX_FONT_SCALE, (size?.width ?? Infinity) / measureTitle(title))
   const { lineHeight } = useTextStyle('title', BAR_MAX_FONT_SCALE)
 
   return (
@@ -60,7 +65,7 @@ export const PeriodTitleButton = ({ period, rangeEvents, onPress }: PeriodTitleB
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, paddingStart: spacing.xs },
+  button: { flex: 1, marginStart: spacing.xs },
   subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   subtitle: { flexShrink: 1 },
 })

@@ -1,0 +1,159 @@
+import { act, screen } from '@testing-library/react-native'
+import { Linking } from 'react-native'
+import * as timelineLayout from '@/features/timeline/layout/computeTimelineLayout'
+import { createEvent } from '../builders'
+import {
+  advanceTime,
+  getDotTitles,
+  mountApp,
+  press,
+  renderApp,
+  returnToForeground,
+  setViewSize,
+} from '../renderApp'
+import { getDotFractions } from '../timelineQueries'
+
+const relaunchApp = async services => {
+  screen.unmount()
+  await mountApp(services)
+}
+
+const expectTitle = (title: string) =>
+  expect(screen.getByRole('heading', { name: title })).toBeTruthy()
+
+describe('storage', () => {
+  test('the last mode is restored', async () => {
+    const services = await renderApp()
+    await press('Month', 'tab')
+    await relaunchApp(services)
+    expectTitle('February')
+  })
+
+  test('onboarding appears on the first launch only', async () => {
+    const services = await renderApp({ settings: { onboarded: false } })
+    await press('Continue')
+    await relaunchApp(services)
+    expectTitle('Wednesday')
+  })
+
+  test('a failed read writes no defaults', async () => {
+    const services = await renderApp({ settings: { lastMode: 'month' } })
+    services.storage.failsReads = true
+    const setItem = jest.spyOn(services.storage, 'setItem')
+    await relaunchApp(services)
+    expectTitle('Couldn’t open your drawings')
+    expect(setItem).not.toHaveBeenCalled()
+  })
+
+  test('a failed read can be retried', async () => {
+    const services = await renderApp({ settings: { lastMode: 'month' } })
+    services.storage.failsReads = true
+    await relaunchApp(services)
+    services.storage.failsReads = false
+    await press('Try again')
+    expectTitle('February')
+  })
+
+  test('a failed settings write can be retried', async () => {
+    const services = await renderApp()
+    services.storage.failsWrites = true
+    await press('Month', 'tab')
+    services.storage.failsWrites = false
+    await press('Try again')
+    await relaunchApp(services)
+    expectTitle('February')
+  })
+
+  test('a failed drawing write keeps the stroke for another attempt', async () => {
+    const { storage } = await renderApp({ drawings: [] })
+    await press('Start drawing')
+    await setViewSize('draw-canvas')
+    await press('Ring')
+    storage.failsWrites = true
+    await press('Save')
+    expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t be saved/)
+    storage.failsWrites = false
+    await press('Save')
+    expect(storage.items.has('meander.drawing.day')).toBe(true)
+  })
+})
+
+test('the error boundary leads back to the Timeline', async () => {
+  await renderApp()
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {})
+  const computeLayout = jest
+    .spyOn(timelineLayout, 'computeTimelineLayout')
+    .mockImplementation(() => {
+      throw new Error('Layout failed')
+    })
+  await press('Year', 'tab')
+  computeLayout.mockRestore()
+  consoleError.mockRestore()
+  await press('Try again')
+  expectTitle('Wednesday')
+})
+
+describe('time', () => {
+  test('the Timeline shows the new day at midnight', async () => {
+    await renderApp({
+      now: '2027-02-10T23:59:30',
+      events: [createEvent('Market', '2027-02-11T10:00', '2027-02-11T11:00')],
+    })
+    await advanceTime(30_000)
+    expect(getDotTitles()).toEqual(['Market'])
+  })
+
+  test('a change of time zone moves the dots', async () => {
+    await renderApp({ events: [createEvent('Call', '2027-02-10T14:00Z', '2027-02-10T15:00Z')] })
+    setTimeZone('America/New_York')
+    await returnToForeground()
+    expect(getDotFractions()).toEqual([expect.closeTo(0.125, 3)])
+  })
+
+  test('a restart for a stale time zone waits until Draw is closed', async () => {
+    const { system } = await renderApp()
+    await press('Redraw')
+    system.isTimeZoneStale.mockReturnValue(true)
+    setTimeZone('America/New_York')
+    await returnToForeground()
+    expect(system.restart).not.toHaveBeenCalled()
+    await press('Cancel')
+    expect(system.restart).toHaveBeenCalledTimes(1)
+  })
+})
+
+describe('a widget link', () => {
+  const openLink = async (url: string) => {
+    const [, listener] = jest.mocked(Linking.addEventListener).mock.calls.at(-1)
+    await act(async () => listener({ url }))
+    await advanceTime()
+  }
+
+  test('opens its mode on a cold start', async () => {
+    jest.mocked(Linking.getInitialURL).mockResolvedValueOnce('meander://timeline?mode=week')
+    await renderApp()
+    expectTitle('8 – 14 Feb')
+  })
+
+  test('returns from another period and tab to the current period', async () => {
+    await renderApp({ settings: { lastMode: 'year' } })
+    await press('Next year')
+    await press('Settings', 'tab')
+    await openLink('meander://timeline?mode=month')
+    expect(screen.getByRole('button', { name: /^February, 2027/ })).toBeTruthy()
+  })
+
+  test('that is invalid opens the Timeline', async () => {
+    await renderApp()
+    await press('Settings', 'tab')
+    await openLink('meander://elsewhere?mode=decade')
+    expectTitle('Wednesday')
+  })
+
+  test('closes an open sheet', async () => {
+    await renderApp({ events: [createEvent('Call', '15:00', '15:30')] })
+    await press(/^Call,/)
+    await openLink('meander://timeline?mode=day')
+    expect(screen.queryByText('Open in Calendar')).toBeNull()
+  })
+})
