@@ -115,3 +115,8 @@ textarea {
 textarea:focus {
   outline: 0;
 }
+
+/* React Native never shrinks a flex item by default. */
+svg {
+  flex-shrink: 0;
+}

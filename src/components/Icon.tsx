@@ -20,11 +20,8 @@ export const Icon = ({
   isDirectional,
 }: IconProps) => {
   const colors = useColors()
-  return (
-    <View aria-hidden style={isDirectional && I18nManager.isRTL && styles.mirrored}>
-      <Glyph size={size} color={colors[color]} />
-    </View>
-  )
+  const icon = <Glyph size={size} color={colors[color]} />
+  return isDirectional && I18nManager.isRTL ? <View style={styles.mirrored}>{icon}</View> : icon
 }
 
 const styles = StyleSheet.create({

@@ -3,7 +3,7 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 import { trigger } from 'react-native-haptic-feedback'
 import * as timelineLayout from '@/features/timeline/layout/computeTimelineLayout'
 import { DAY_MS, MINUTE_MS } from '@/utils/timeRange'
-import { createEvent } from '../builders'
+import { createCalendar, createEvent } from '../builders'
 import { advanceTime, onAppCommit, press, renderApp, setViewSize } from '../renderApp'
 import { getLinePoint } from '../timelineQueries'
 
@@ -35,7 +35,7 @@ describe('the minute tick', () => {
   test('does not lay the labels out again', async () => {
     await renderApp({ events })
     await advanceTime(SETTLE_MS)
-    const computeLayout = jest.spyOn(timelineLayout, 'computeTimelineLayout')
+    const computeLayout = jest.spyOn(timelineLayout, 'computeTimelineLayout').mockClear()
     await advanceTime(5 * MINUTE_MS)
     expect(computeLayout).not.toHaveBeenCalled()
   })
@@ -47,17 +47,20 @@ test.each([
 ])('%s lays out once', async (_, name, role) => {
   await renderApp({ events })
   await advanceTime(SETTLE_MS)
-  const computeLayout = jest.spyOn(timelineLayout, 'computeTimelineLayout')
+  const computeLayout = jest.spyOn(timelineLayout, 'computeTimelineLayout').mockClear()
   await press(name, role)
   expect(computeLayout).toHaveBeenCalledTimes(1)
 })
 
 test('a year of 2,500 events mounts fewer than 150 views', async () => {
+  const calendars = ['#ff9500', '#30c0a0', '#2196f3', '#af52de', '#e9508f'].map(color =>
+    createCalendar(color, { color }),
+  )
   const yearEvents = Array.from({ length: 2500 }, (_, index) => {
     const start = new Date(Date.UTC(2027, 0, 1, 9) + (index / 2500) * 364 * DAY_MS).toISOString()
-    return createEvent(`Event ${index}`, start, start, { calendarId: index % 2 ? 'home' : 'work' })
+    return createEvent(`Event ${index}`, start, start, { calendarId: calendars[index % 5].id })
   })
-  await renderApp({ settings: { lastMode: 'year' }, events: yearEvents })
+  await renderApp({ settings: { lastMode: 'year' }, calendars, events: yearEvents })
   expect(screen.getByText('2,500 events')).toBeTruthy()
   expect(screen.root.findAll(node => typeof node.type === 'string').length).toBeLessThan(150)
 })
@@ -80,8 +83,9 @@ test('a stroke causes no render per touch move', async () => {
 describe('scrubbing', () => {
   /** Moves the finger to each of `minutes` after 07:00. */
   const scrubTo = async (...minutes: number[]) => {
-    for (const minute of minutes)
-      {await sendGestureEvent('scrubber', 'onUpdate', getLinePoint(minute / 960))}
+    for (const minute of minutes) {
+      await sendGestureEvent('scrubber', 'onUpdate', getLinePoint(minute / 960))
+    }
   }
 
   beforeEach(async () => {
