@@ -19,6 +19,7 @@ import type { ScreenProps } from '@/types/navigation'
 export const WidgetPreviewScreen = ({ navigation }: ScreenProps<'WidgetPreview'>) => {
   const [mode, setMode] = useState<Mode>('day')
   const record = useWidgetUpdater(state => state.records[mode])
+  const hasFailed = useWidgetUpdater(state => state.hasFailed)
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg
   const showToday = useTimelineStore(state => state.showToday)
 
@@ -55,7 +56,7 @@ export const WidgetPreviewScreen = ({ navigation }: ScreenProps<'WidgetPreview'>
         contentContainerStyle={[styles.column, styles.content, { paddingBottom }]}>
         <CardColorContext value="controlFill">
           <WidgetNotice mode={mode} onDraw={openDraw} />
-          <WidgetGallery record={record} />
+          {(record || !hasFailed) && <WidgetGallery record={record} />}
           <WidgetHelp />
         </CardColorContext>
       </ScrollView>

@@ -5,6 +5,12 @@ import { getButton, getTab, type PreviewOptions } from '../e2e/preview'
 import { SAMPLE_LINES } from './sampleLines'
 import type { ScreenState } from './screenState'
 
+const waitForRecord = (page: Page) =>
+  page
+    .getByRole('img', { name: /Loading$/ })
+    .first()
+    .waitFor({ state: 'detached' })
+
 const createState = (
   name: string,
   seed: PreviewOptions = {},
@@ -15,11 +21,9 @@ const createState = (
   prepare: async page => {
     await getTab(page, 'Settings').click()
     await getButton(page, /^Widgets/).click()
+    await waitForRecord(page)
     await prepare?.(page)
-    await page
-      .getByRole('img', { name: /Loading$/ })
-      .first()
-      .waitFor({ state: 'detached' })
+    await waitForRecord(page)
   },
 })
 

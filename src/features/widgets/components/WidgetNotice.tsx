@@ -34,7 +34,7 @@ export const WidgetNotice = ({ mode, onDraw }: WidgetNoticeProps) => {
     <Card>
       <FormRow
         label={`Draw your ${MODE_NAMES[mode]} line`}
-        detail="These widgets show events once it has a shape."
+        detail="Your events will appear along it."
         leading={<Icon glyph={PenLine} color="accent" />}
         onPress={onDraw}
       />

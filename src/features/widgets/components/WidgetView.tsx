@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, Text } from 'react-native'
+import { ActivityIndicator, StyleSheet, Text } from 'react-native'
 import Svg from 'react-native-svg'
 import { UnmirroredView } from '@/components/UnmirroredView'
 import { widgetColors, type WidgetAppearance } from '@/theme/widgetColors'
@@ -94,6 +94,13 @@ export const WidgetView = (props: WidgetViewProps) => {
         {shapes}
       </Svg>
       {textBoxes.map(renderTextBox)}
+      {content === null && (
+        <ActivityIndicator
+          aria-hidden
+          color={colors.textSecondary}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </UnmirroredView>
   )
 }

@@ -43,6 +43,15 @@ const STYLES: Record<WidgetSize, LayoutStyle> = {
   }),
 }
 
+const getStyle = (scene: Scene, size: WidgetSize): LayoutStyle => {
+  const style = STYLES[size]
+  // The fallback belongs to no period, so it has no scale.
+  const showsScale = style.showsScale && scene.header !== null
+  // With nothing to label, the drawing is centred and takes the room of the names.
+  const showsLabels = style.showsLabels && (showsScale || scene.note === null)
+  return { ...style, showsScale, showsLabels }
+}
+
 /**
  * Lays out the drawing and the events on it with the app's layout function. `rect` and
  * `reservedRects` are in the widget's coordinates.
@@ -53,7 +62,6 @@ export function* layOutLine(
   rect: Rect,
   reservedRects: Rect[] = [],
 ): Task<WidgetLayout> {
-  const style = STYLES[size]
   yield
   const layout = computeTimelineLayout({
     points: scene.points,
@@ -62,8 +70,7 @@ export function* layOutLine(
     events: scene.events,
     viewport: { width: rect.width, height: rect.height },
     priorityTime: scene.priorityTime,
-    // The fallback belongs to no period, so it has no scale.
-    style: scene.header === null ? { ...style, showsScale: false } : style,
+    style: getStyle(scene, size),
     formatOptions: scene.formatOptions,
     reservedRects: reservedRects.map(other => ({
       ...other,

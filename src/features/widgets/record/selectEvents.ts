@@ -84,7 +84,7 @@ export function* selectPeriodEvents(
     return selectByPriority(candidates, time, [], isBackground)
   }
   const nextEvents = candidates
-    .filter(event => event.end > time && !isBackground(event))
+    .filter(event => event.end > time && event.start > dayStart)
     .slice(0, UPCOMING_EVENT_COUNT)
   yield
   const highlights = getHighlights(candidates, { ...period, start: dayStart }, time)
