@@ -1,6 +1,7 @@
 import { expect, test, type Page } from '@playwright/test'
 import { getField, openForm, pickHour } from '../states/createEventStates'
 import { getButton, openPreview } from './preview'
+import { createTouchscreen, getLinePoints } from './touch'
 
 const getDrafts = (page: Page) => page.evaluate(() => window.previewCalendar.createdDrafts)
 
@@ -70,4 +71,19 @@ test('Cancel asks before it discards an edited form', async ({ page }) => {
   await getButton(page, 'Discard').click()
   await expect(getButton(page, 'Add event')).toBeVisible()
   expect(await getDrafts(page)).toEqual([])
+})
+
+test('a long press on the line prefills the time at that point', async ({ page }) => {
+  await getButton(page, 'Cancel').click()
+  await getButton(page, 'Discard').click()
+  await expect(getButton(page, 'Add event')).toBeVisible()
+
+  // 18:30 on a line from 07:00 to 23:00.
+  const [point] = await getLinePoints(page, 11.5 / 16)
+  const touchscreen = await createTouchscreen(page)
+  await touchscreen.pressFinger(point)
+  await page.waitForTimeout(1000)
+  await touchscreen.liftFinger()
+  await expect(getButton(page, 'Start time, 18:30')).toBeVisible()
+  await expect(getButton(page, 'End time, 19:30')).toBeVisible()
 })

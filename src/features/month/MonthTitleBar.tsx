@@ -5,11 +5,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { IconButton } from '@/components/IconButton'
 import { useAnnouncement } from '@/components/useAnnouncement'
-import { spacing } from '@/theme/metrics'
+import { MIN_TOUCH_SIZE, spacing } from '@/theme/metrics'
 import { useFontScale } from '@/theme/useFontScale'
 
-/** The window width that "September 2027" and the arrows need at a font scale of 1. */
-const FULL_TITLE_WINDOW_WIDTH = 320
+/** The widths of "September 2028" and "May 2028" at a font scale of 1. */
+const FULL_TITLE_WIDTH = 184
+const SHORT_TITLE_WIDTH = 114
+const ARROWS_AND_MARGINS_WIDTH = 2 * (MIN_TOUCH_SIZE + spacing.md)
 
 interface MonthTitleBarProps {
   monthStart: number
@@ -17,12 +19,20 @@ interface MonthTitleBarProps {
 }
 
 export const MonthTitleBar = ({ monthStart, onShiftMonth }: MonthTitleBarProps) => {
-  const isAbbreviated = useWindowDimensions().width < FULL_TITLE_WINDOW_WIDTH * useFontScale()
+  // The title stays on one line, so that the sheet keeps its height between months.
+  const availableWidth = useWindowDimensions().width - ARROWS_AND_MARGINS_WIDTH
+  const fontScale = Math.min(useFontScale(), availableWidth / SHORT_TITLE_WIDTH)
+  const isAbbreviated = availableWidth < FULL_TITLE_WIDTH * fontScale
   const title = format(monthStart, 'MMMM yyyy')
   useAnnouncement(title)
   return (
     <View style={styles.bar}>
-      <AppText role="heading" aria-label={title} variant="heading" style={styles.title}>
+      <AppText
+        role="heading"
+        aria-label={title}
+        variant="heading"
+        maxScale={fontScale}
+        style={styles.title}>
         {isAbbreviated ? format(monthStart, 'MMM yyyy') : title}
       </AppText>
       <IconButton
