@@ -46,10 +46,11 @@ export const resamplePolyline = (points: readonly Point[], count: number): Point
 /** `evenPoints` holds two or more evenly spaced points. `fraction` is clamped to 0–1. */
 export const getPointAtFraction = (evenPoints: readonly Point[], fraction: number): Point => {
   'worklet'
-  if (fraction <= 0) return evenPoints[0]
-  const position = fraction * (evenPoints.length - 1)
+  const lastIndex = evenPoints.length - 1
+  const position = fraction * lastIndex
   const index = Math.floor(position)
-  if (index >= evenPoints.length - 1) return evenPoints[evenPoints.length - 1]
+  if (index < 0) return evenPoints[0]
+  if (index >= lastIndex) return evenPoints[lastIndex]
   return interpolatePoint(evenPoints[index], evenPoints[index + 1], position - index)
 }
 
@@ -64,10 +65,12 @@ export const getNormalAtFraction = (
   step = 1 / (evenPoints.length - 1),
 ): Point => {
   const from = getPointAtFraction(evenPoints, fraction - step)
-  const ahead = getPointAtFraction(evenPoints, fraction + step)
-  const to = getDistance(from, ahead) > 1e-9 ? ahead : getPointAtFraction(evenPoints, fraction)
+  const to = getPointAtFraction(evenPoints, fraction + step)
   const length = getDistance(from, to)
-  return length > 0 ? { x: (to.y - from.y) / length, y: (from.x - to.x) / length } : { x: 0, y: -1 }
+  if (length > 1e-9) return { x: (to.y - from.y) / length, y: (from.x - to.x) / length }
+  return fraction >= step && step > 1e-9
+    ? getNormalAtFraction(evenPoints, fraction - step / 2, step / 2)
+    : { x: 0, y: -1 }
 }
 
 /** Returns the part of the line between two fractions, with interpolated end points. */

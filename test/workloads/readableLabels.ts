@@ -1,6 +1,6 @@
 // Checks labels with exact geometry and the font file. It shares no code with the layout.
-import { resolve } from 'node:path'
-import { openSync, type Font } from 'fontkit'
+import { readFileSync } from 'node:fs'
+import { create, type Font } from 'fontkit'
 import type { TimelineLayout } from '@/features/timeline/layout/types'
 import type { Point, Rect, Size } from '@/types/geometry'
 
@@ -22,7 +22,7 @@ export interface Scene {
 }
 
 // The path is relative to the project root, which is the working directory of tests and benchmarks.
-const font = openSync(resolve('assets/fonts/Inter-SemiBold.ttf')) as Font
+const font = create(readFileSync('assets/fonts/Inter-SemiBold.ttf')) as Font
 const emWidths = new Map<string, number>()
 
 /** Returns the shaped width of `text` in the label font, with kerning. */

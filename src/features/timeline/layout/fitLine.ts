@@ -8,12 +8,15 @@ import type { TimelineLayoutInput } from './types'
 const MARGIN_RATIO_X = 0.115
 const MARGIN_RATIO_Y = 0.085
 
+/** A viewport up to this width has no room for names on both sides of the drawing. */
+const MAX_NARROW_WIDTH = 200
+
 /** The width of a column of shortened names, in font sizes. */
 const LABEL_COLUMN_IN_EMS = 5.6
 
 /**
- * In a viewport too narrow for names on both sides of the drawing, returns an area at its left edge
- * that leaves one column for them. A flat drawing has room above and below, and keeps `area`.
+ * In a narrow viewport, returns an area at its left edge that leaves one column for names. A wide
+ * drawing has room above and below it, and keeps `area`.
  */
 const leaveLabelColumn = (input: TimelineLayoutInput, area: Rect, clearance: number): Rect => {
   const { points, viewport, style } = input
@@ -29,8 +32,6 @@ const leaveLabelColumn = (input: TimelineLayoutInput, area: Rect, clearance: num
     width: Math.min(width, Math.max(area.width / 2, viewport.width - columnWidth - 2 * clearance)),
   }
 }
-
-const MAX_NARROW_WIDTH = 200
 
 /** Moves the top or bottom edge of `area` past `obstacle`, whichever keeps more height. */
 const excludeRect = (area: Rect, obstacle: Rect, clearance: number): Rect => {

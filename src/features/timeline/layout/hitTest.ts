@@ -1,31 +1,43 @@
 import { MIN_TOUCH_SIZE } from '@/theme/metrics'
 import type { TimelineEvent } from '@/types/calendar'
-import type { Point, Rect } from '@/types/geometry'
+import type { Point } from '@/types/geometry'
 import { getDistance } from '@/utils/polyline'
+import { getDistanceToRect } from './geometry/rects'
 import type { TimelineLayout } from './types'
 
 const TAP_RADIUS = MIN_TOUCH_SIZE / 2
 
-/** Dots whose distances from a tap differ by less than this are equally near. */
+/** Targets whose distances from a tap differ by less than this are equally near. */
 const TIE_DISTANCE = 3
 
-const containsPoint = (rect: Rect, { x, y }: Point): boolean =>
-  x >= rect.x && x <= rect.x + rect.width && y >= rect.y && y <= rect.y + rect.height
+/** Extends a one-line label to the minimum touch height, where no dot is near. */
+const LABEL_TAP_MARGIN = 14
+
+/** Returns the nearest of `items` within `maxDistance`, with those that are equally near. */
+const findNearest = <Item>(
+  items: readonly Item[],
+  measureDistance: (item: Item) => number,
+  maxDistance: number,
+): Item[] => {
+  const nearbyItems = items.filter(item => measureDistance(item) <= maxDistance)
+  const minDistance = nearbyItems.reduce(
+    (distance, item) => Math.min(distance, measureDistance(item)),
+    Infinity,
+  )
+  return nearbyItems.filter(item => measureDistance(item) < minDistance + TIE_DISTANCE)
+}
 
 /**
  * Returns the event whose label contains `point`; otherwise the event of the nearest dot within
- * 22 pt, or all that are equally near, in time order.
+ * 22 pt, or all that are equally near, in time order; otherwise that of a label close by.
  */
 export const findEventsAtPoint = (layout: TimelineLayout, point: Point): TimelineEvent[] => {
-  const label = layout.labels.find(candidate => containsPoint(candidate, point))
+  const label = layout.labels.find(candidate => getDistanceToRect(point, candidate) === 0)
   if (label) return [label.event]
-
-  const nearbyDots = layout.events.filter(dot => getDistance(dot, point) <= TAP_RADIUS)
-  const minDistance = nearbyDots.reduce(
-    (distance, dot) => Math.min(distance, getDistance(dot, point)),
-    Infinity,
-  )
-  return nearbyDots
-    .filter(dot => getDistance(dot, point) < minDistance + TIE_DISTANCE)
-    .map(dot => dot.event)
+  const dots = findNearest(layout.events, dot => getDistance(dot, point), TAP_RADIUS)
+  const targets =
+    dots.length > 0
+      ? dots
+      : findNearest(layout.labels, rect => getDistanceToRect(point, rect), LABEL_TAP_MARGIN)
+  return targets.map(target => target.event)
 }

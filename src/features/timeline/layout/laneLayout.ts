@@ -3,7 +3,7 @@ import { isOnLine } from './dots/tails'
 import { crossesRect } from './geometry/rects'
 import type { Track } from './geometry/track'
 import { placeAllLabels } from './labels/allLabels'
-import { labelHighlights, MAX_LABEL_COUNTS } from './labels/highlights'
+import { isLongPeriod, labelHighlights, MAX_LABEL_COUNTS } from './labels/highlights'
 import { LabelPlacer } from './labels/LabelPlacer'
 import { reserveNowMarker } from './nowMarkerRoom'
 import { addDot, addLine, createObstacles, type Obstacles } from './obstacles'
@@ -30,8 +30,7 @@ const placeLabels = (
   dots: readonly PlacedEvent[],
 ): PlacedLabel[] => {
   const { period, priorityTime } = input
-  const isLongPeriod = period.mode === 'month' || period.mode === 'year'
-  if (!isLongPeriod || dots.length <= MAX_LABEL_COUNTS[period.mode]) {
+  if (!isLongPeriod(period) || dots.length <= MAX_LABEL_COUNTS[period.mode]) {
     return placeAllLabels(input, track, obstacles, dots)
   }
   const placer = new LabelPlacer(input, track, obstacles, dots)

@@ -1,19 +1,20 @@
 import type { TimelineEvent } from '@/types/calendar'
 import type { Period } from '@/types/time'
 import { movePoint } from '@/utils/polyline'
-import { getDotSize, type DotSize } from './dots/dotSize'
+import { getDotSize } from './dots/dotSize'
 import { LaneAllocator } from './dots/LaneAllocator'
+import { createSlotTest } from './dots/slotTest'
 import { fillStacks } from './dots/stackContents'
 import { FILL_RATIO, type StackSet } from './dots/stacks'
 import { fitStacks, getStackBaseOffset, getStackPitch } from './dots/stackSize'
-import { hasTail, isOnLine } from './dots/tails'
-import { fillPolyline, fillSegment } from './geometry/fillShapes'
+import { hasTail } from './dots/tails'
+import { fillSegment } from './geometry/fillShapes'
 import type { OccupancyGrid } from './geometry/OccupancyGrid'
 import { getOuterSide, type Track } from './geometry/track'
 import { labelHighlights } from './labels/highlights'
 import { LabelPlacer } from './labels/LabelPlacer'
 import { reserveNowMarker } from './nowMarkerRoom'
-import { addDot, addLine, createGrid, createObstacles } from './obstacles'
+import { addDot, addLine, createObstacles } from './obstacles'
 import { placeScaleMarks } from './scale/scaleMarks'
 import type { LayoutContent, PlacedEvent, TimelineLayoutInput } from './types'
 
@@ -27,7 +28,7 @@ const LONG_EVENT_LANES = [0, -1]
 /** The corners of the boxes that cover a stack may be this far from it. */
 const STACK_STAIR_SIZE = 7
 
-const LABEL_OPTIONS = { maxWidthInEms: 8, reachInEms: 9, sideCost: 10, requiresLeader: true }
+const LABEL_OPTIONS = { maxWidthInEms: 8, reachInEms: 9, sideCost: 45, requiresLeader: true }
 
 const getStartFractions = (events: readonly TimelineEvent[], period: Period): Float64Array => {
   const { start: periodStart } = period
@@ -53,27 +54,6 @@ const placeLongEvents = (
     lineDots[index] = allocator.placeEvent(event, LONG_EVENT_LANES) ?? undefined
   }
   return lineDots
-}
-
-/** Returns the positions that the centre of a stacked dot of `radius` must avoid. */
-const getStackObstacles = (
-  input: TimelineLayoutInput,
-  track: Track,
-  lineDots: readonly PlacedEvent[],
-  size: DotSize,
-  radius: number,
-): OccupancyGrid => {
-  const { width, height } = input.viewport
-  const grid = createGrid(input)
-  grid.fillBox(0, 0, width, radius)
-  grid.fillBox(0, height - radius, width, height)
-  grid.fillBox(0, 0, radius, height)
-  grid.fillBox(width - radius, 0, width, height)
-  fillPolyline(grid, track.line, 0)
-  for (const dot of lineDots) {
-    if (!isOnLine(track, dot)) fillPolyline(grid, dot.tailPoints, size.radius + radius)
-  }
-  return grid
 }
 
 const addStacks = (grid: OccupancyGrid, { stacks, pitch }: StackSet): void => {
@@ -105,15 +85,9 @@ export const getStackContent = (
 
   const fractions = getStartFractions(events, period)
   const pitch = getStackPitch(track, viewport, events.length)
-  const stackObstacles = getStackObstacles(input, track, longDots, size, (FILL_RATIO * pitch) / 2)
-  const stackSet = fitStacks(
-    track,
-    viewport,
-    stackObstacles,
-    fractions,
-    pitch,
-    getStackBaseOffset(size.radius, pitch),
-  )
+  const isBlocked = createSlotTest(input, track, longDots, (FILL_RATIO * pitch) / 2)
+  const baseOffset = getStackBaseOffset(size.radius, pitch)
+  const stackSet = fitStacks(track, viewport, isBlocked, fractions, pitch, baseOffset)
 
   const obstacles = createObstacles(input)
   addStacks(obstacles.forText, stackSet)

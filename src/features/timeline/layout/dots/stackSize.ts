@@ -1,12 +1,12 @@
 import type { Size } from '@/types/geometry'
 import { getPointAtFraction } from '@/utils/polyline'
-import type { OccupancyGrid } from '../geometry/OccupancyGrid'
 import { clampValue } from '../geometry/rects'
 import type { Track } from '../geometry/track'
+import type { SlotTest } from './slotTest'
 import { buildStacks, FILL_RATIO, type StackSet } from './stacks'
 
 /** Above this number of events, bars replace dots. */
-export const MAX_DOT_COUNT = 5000
+const MAX_DOT_COUNT = 5000
 
 const MAX_PITCH = 6.5
 const MIN_PITCH = 0.5
@@ -33,7 +33,7 @@ export const getStackBaseOffset = (radius: number, pitch: number): number =>
 export const fitStacks = (
   track: Track,
   viewport: Size,
-  obstacles: OccupancyGrid,
+  isSlotBlocked: SlotTest,
   fractions: Float64Array,
   initialPitch: number,
   baseOffset: number,
@@ -41,7 +41,7 @@ export const fitStacks = (
   const shorterSide = Math.min(viewport.width, viewport.height)
   const maxOffset = baseOffset + MAX_HEIGHT_RATIO * shorterSide
   const build = (pitch: number, eventsPerSlot: number): StackSet =>
-    buildStacks(track, viewport, obstacles, fractions, {
+    buildStacks(track, viewport, isSlotBlocked, fractions, {
       pitch,
       eventsPerSlot,
       baseOffset,

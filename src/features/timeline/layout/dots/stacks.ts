@@ -1,8 +1,8 @@
 import type { Point, Size } from '@/types/geometry'
 import { getNormalAtFraction, getPointAtFraction, movePoint } from '@/utils/polyline'
-import type { OccupancyGrid } from '../geometry/OccupancyGrid'
 import { PointIndex } from '../geometry/PointIndex'
 import { getOuterSide, type Track } from '../geometry/track'
+import type { SlotTest } from './slotTest'
 
 /** A row of slots along a normal of the line. */
 export interface Stack {
@@ -46,12 +46,12 @@ const INNER_SIDE_PENALTY = 2
 
 /**
  * Stacks events outside the line, in the columns of their `fractions`. Slots keep clear of each
- * other and of `obstacles`; what a column cannot hold spills into the nearest that can.
+ * other and of blocked positions; what a column cannot hold spills into the nearest that can.
  */
 export const buildStacks = (
   track: Track,
   viewport: Size,
-  obstacles: OccupancyGrid,
+  isSlotBlocked: SlotTest,
   fractions: Float64Array,
   options: StackOptions,
 ): StackSet => {
@@ -81,7 +81,7 @@ export const buildStacks = (
     while (!stack.isBlocked && stack.slotCount < requiredSlotCount) {
       const x = base.x + direction.x * stack.slotCount * pitch
       const y = base.y + direction.y * stack.slotCount * pitch
-      if (obstacles.isOccupied(x, y) || slotIndex.hasPointWithin(x, y, separation)) {
+      if (isSlotBlocked(x, y) || slotIndex.hasPointWithin(x, y, separation)) {
         stack.isBlocked = true
       } else {
         slotIndex.addPoint(x, y)

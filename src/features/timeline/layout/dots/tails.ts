@@ -15,7 +15,7 @@ import type { PlacedEvent } from '../types'
 export const MIN_TAIL_LENGTH = 4
 
 /** The distance between the vertices of a tail beside the line. */
-const SAMPLE_SPACING = 9
+const SAMPLE_SPACING = 11
 const MAX_SUBDIVISION_DEPTH = 3
 
 /** An all-day event has a tail from two days on. One day can last 25 hours. */
@@ -40,7 +40,7 @@ const sampleOffsetCurve = (track: Track, start: number, end: number, offset: num
     const point = getLanePoint(track, fraction, offset)
     if (
       depth === MAX_SUBDIVISION_DEPTH ||
-      getDistance(points[points.length - 1], point) < 1.4 * SAMPLE_SPACING
+      getDistance(points[points.length - 1], point) < 1.25 * SAMPLE_SPACING
     ) {
       points.push(point)
       return
@@ -83,6 +83,16 @@ const getOffsetCurve = (track: Track, start: number, end: number, offset: number
   return clearPoints.length > 1 ? clearPoints : points.slice(0, 2)
 }
 
+/** A short tail is a copy of the line, so that it keeps its length inside a bend. */
+const getTranslatedCurve = (track: Track, start: number, end: number, offset: number): Point[] => {
+  const from = getPointAtFraction(track.line, start)
+  const shifted = getLanePoint(track, start, offset)
+  return slicePolyline(track.line, start, end).map(({ x, y }) => ({
+    x: x + shifted.x - from.x,
+    y: y + shifted.y - from.y,
+  }))
+}
+
 interface TailOptions {
   startFraction: number
   endFraction: number
@@ -97,8 +107,10 @@ export const getTailPoints = (track: Track, viewport: Size, options: TailOptions
   const start = Math.min(options.startFraction, 1 - minSpan)
   const end = Math.max(options.endFraction, start + minSpan)
   if (options.offset === 0) return slicePolyline(track.line, start, end)
+  const getCurve =
+    (end - start) * track.length <= SAMPLE_SPACING ? getTranslatedCurve : getOffsetCurve
   const margin = options.width / 2
-  return getOffsetCurve(track, start, end, options.offset).map(({ x, y }) => ({
+  return getCurve(track, start, end, options.offset).map(({ x, y }) => ({
     x: clampValue(x, margin, viewport.width - margin),
     y: clampValue(y, margin, viewport.height - margin),
   }))

@@ -9,6 +9,7 @@ export type Side = 1 | -1
 export interface Track {
   line: readonly Point[]
   length: number
+  /** Measured at the ends of the chords, so it can miss the tip of a corner. */
   bounds: Rect
   /** The outside of the line's large bends, at equal steps along it. */
   outerSides: readonly Side[]
@@ -20,17 +21,23 @@ const CHORD_COUNT = 40
 const MIN_BEND_ANGLE = 1.75
 
 /** A corner counts for at most this angle per chord, so a zigzag keeps one outer side. */
-const MAX_CHORD_TURN = 0.8
+const MAX_CHORD_TURN = 0.75
+
+const getChordEnds = (line: readonly Point[]): Point[] => {
+  const step = (line.length - 1) / CHORD_COUNT
+  const points: Point[] = []
+  for (let index = 0; index <= CHORD_COUNT; index++) points.push(line[Math.round(index * step)])
+  return points
+}
 
 /** Returns the total turn up to each chord, which grows on a clockwise bend. */
-const getHeadings = (line: readonly Point[]): number[] => {
-  const step = (line.length - 1) / CHORD_COUNT
+const getHeadings = (chordEnds: readonly Point[]): number[] => {
   const headings: number[] = []
   let heading = 0
   let previousAngle = 0
   for (let index = 0; index < CHORD_COUNT; index++) {
-    const from = line[Math.round(index * step)]
-    const to = line[Math.round((index + 1) * step)]
+    const from = chordEnds[index]
+    const to = chordEnds[index + 1]
     const angle = Math.atan2(to.y - from.y, to.x - from.x)
     const turn = ((angle - previousAngle + 3 * Math.PI) % (2 * Math.PI)) - Math.PI
     if (index > 0) heading += clampValue(turn, -MAX_CHORD_TURN, MAX_CHORD_TURN)
@@ -55,9 +62,9 @@ const getInitialSide = (line: readonly Point[], headings: readonly number[]): Si
   return line[line.length - 1].x >= line[0].x ? 1 : -1
 }
 
-const getOuterSides = (line: readonly Point[]): Side[] => {
-  const headings = getHeadings(line)
-  let side = getInitialSide(line, headings)
+const getOuterSides = (chordEnds: readonly Point[]): Side[] => {
+  const headings = getHeadings(chordEnds)
+  let side = getInitialSide(chordEnds, headings)
   const sides = headings.map(() => side)
   let inflectionIndex = 0
   headings.forEach((heading, index) => {
@@ -80,12 +87,15 @@ const getSpacing = (line: readonly Point[]): number => {
   return spacing
 }
 
-export const createTrack = (line: readonly Point[]): Track => ({
-  line,
-  length: Math.max(1, getSpacing(line) * (line.length - 1)),
-  bounds: getBounds(line),
-  outerSides: getOuterSides(line),
-})
+export const createTrack = (line: readonly Point[]): Track => {
+  const chordEnds = getChordEnds(line)
+  return {
+    line,
+    length: Math.max(1, getSpacing(line) * (line.length - 1)),
+    bounds: getBounds(chordEnds),
+    outerSides: getOuterSides(chordEnds),
+  }
+}
 
 export const getOuterSide = ({ outerSides }: Track, fraction: number): Side =>
   outerSides[Math.min(CHORD_COUNT - 1, Math.floor(fraction * CHORD_COUNT))]

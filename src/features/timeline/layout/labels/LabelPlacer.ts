@@ -29,7 +29,7 @@ const FALLBACK_REACH_IN_EMS = 12
 
 /** The gaps between a leader and its dot, and between it and its label. */
 const LEADER_START_GAP = 1
-const LEADER_END_GAP = 2
+const LEADER_END_GAP = 2.5
 
 interface Entry {
   dot: PlacedEvent

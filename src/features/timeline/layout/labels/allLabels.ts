@@ -33,7 +33,10 @@ const MAX_TIERED_COUNT = 22
 const MAX_RETRIED_COUNT = 22
 
 /** An attempt ends after this many labels have failed. */
-const MAX_FAILURE_COUNT = 24
+const MAX_FAILURE_COUNT = 80
+
+/** The number of failed labels that the next attempt places first. */
+const PROMOTED_COUNT = 3
 
 interface Attempt {
   placer: LabelPlacer
@@ -61,7 +64,7 @@ const getStrategies = (
   const isRetried = labelCount <= MAX_RETRIED_COUNT
   if (allowsTiers && lengthPerLabel < 3 * fontSize) return isRetried ? [TIERED, DISTANT] : [TIERED]
   if (!isRetried) return [coverage > 0.35 ? MINIMAL : { ...COMPACT, allowsCrossing: false }]
-  if (coverage > 0.7) return [DISTANT]
+  if (coverage > 0.6) return [DISTANT, DISTANT]
   if (coverage > 0.35) return [DISTANT, DISTANT, DISTANT]
   if (coverage > 0.24 || lengthPerLabel < 2 * lineHeight) return [COMPACT, DISTANT, DISTANT]
   return allowsTiers
@@ -96,8 +99,8 @@ const placeTiers = (
 
 /**
  * Labels as many of `dots` as possible. While some fail, it starts again with narrower labels and
- * the failed ones first. It keeps the attempt that misses the least: above all the current or next
- * event, then upcoming ones.
+ * the failed ones first. It keeps the attempt with the fewest misses and the longest unbroken run
+ * of names from the current or next event on.
  */
 export const placeAllLabels = (
   input: TimelineLayoutInput,
@@ -107,6 +110,7 @@ export const placeAllLabels = (
 ): PlacedLabel[] => {
   let order = sortByPriority(dots, input.priorityTime)
   const [firstDot] = order
+  const upcomingDots = order.filter(dot => dot.event.end > input.priorityTime)
 
   const runAttempt = (options: LabelOptions): Attempt => {
     const placer = new LabelPlacer(input, track, cloneObstacles(obstacles), dots)
@@ -118,17 +122,18 @@ export const placeAllLabels = (
     }
     return { placer, failedDots }
   }
-  const getLoss = ({ failedDots }: Attempt): number =>
-    (failedDots.includes(firstDot) ? 2 * dots.length : 0) +
-    failedDots.length +
-    failedDots.filter(dot => dot.event.end > input.priorityTime).length
+  const getLoss = ({ failedDots }: Attempt): number => {
+    const firstMissIndex = upcomingDots.findIndex(dot => failedDots.includes(dot))
+    if (firstMissIndex === 0) return Infinity
+    return failedDots.length + (firstMissIndex < 0 ? 0 : upcomingDots.length - firstMissIndex)
+  }
 
   const [firstStrategy, ...retryStrategies] = getStrategies(input, track, dots.length)
   let latest = runAttempt(firstStrategy)
   let best = latest
   for (const strategy of retryStrategies) {
     if (latest.failedDots.length === 0) break
-    order = [...new Set([firstDot, ...latest.failedDots, ...order])]
+    order = [...new Set([firstDot, ...latest.failedDots.slice(0, PROMOTED_COUNT), ...order])]
     latest = runAttempt(strategy)
     if (getLoss(latest) < getLoss(best)) best = latest
   }

@@ -3,13 +3,15 @@ import type { Period } from '@/types/time'
 import { DAY_MS, getFraction } from '@/utils/timeRange'
 
 /** The most names that a period shows when it has too many events to name. */
-export const MAX_LABEL_COUNTS = { day: 30, week: 30, month: 23, year: 14 }
+export const MAX_LABEL_COUNTS = { day: 30, week: 30, month: 22, year: 13 }
 
 /** Candidates kept in each of the sections that the period is divided into. */
 const CANDIDATES_PER_SECTION = 4
 
 /** Searches for a position are limited to this multiple of the number of labels. */
 const ATTEMPT_RATIO = 1.8
+
+const MAX_TITLE_REPEAT_COUNT = 2
 
 /** Weights of the score. A title that occurs once scores `ONE_OFF_WEIGHT`. */
 const ONE_OFF_WEIGHT = 3
@@ -24,6 +26,8 @@ interface Candidate {
   fraction: number
   score: number
 }
+
+export const isLongPeriod = ({ mode }: Period): boolean => mode === 'month' || mode === 'year'
 
 const countTitles = (events: readonly TimelineEvent[]): Map<string, number> => {
   const counts = new Map<string, number>()
@@ -78,6 +82,7 @@ const takeBestCandidate = (candidates: Candidate[]): Candidate => {
 /**
  * Offers the most notable of `events` to `placeLabel`, which returns whether it placed one. Long
  * and one-off events come first; each label lowers the score of its neighbours and of its title.
+ * In Day and Week mode the current or next event precedes them all.
  */
 export const labelHighlights = (
   events: readonly TimelineEvent[],
@@ -86,13 +91,27 @@ export const labelHighlights = (
   placeLabel: (eventIndex: number) => boolean,
 ): void => {
   const maxLabelCount = MAX_LABEL_COUNTS[period.mode]
-  const candidates = getCandidates(events, period, priorityTime, maxLabelCount)
-  let labelCount = 0
+  let candidates = getCandidates(events, period, priorityTime, maxLabelCount)
+  const nextIndex = isLongPeriod(period) ? -1 : events.findIndex(event => event.end > priorityTime)
+  if (nextIndex >= 0) {
+    const { title, start } = events[nextIndex]
+    candidates = candidates.filter(candidate => candidate.index !== nextIndex)
+    candidates.push({
+      index: nextIndex,
+      title,
+      fraction: getFraction(period, start),
+      score: Infinity,
+    })
+  }
+  const placedTitles: string[] = []
   for (let attempt = 0; attempt < ATTEMPT_RATIO * maxLabelCount; attempt++) {
-    if (candidates.length === 0 || labelCount === maxLabelCount) return
+    if (candidates.length === 0 || placedTitles.length === maxLabelCount) return
     const chosen = takeBestCandidate(candidates)
     const isPlaced = placeLabel(chosen.index)
-    if (isPlaced) labelCount++
+    if (isPlaced) placedTitles.push(chosen.title)
+    if (placedTitles.filter(title => title === chosen.title).length === MAX_TITLE_REPEAT_COUNT) {
+      candidates = candidates.filter(candidate => candidate.title !== chosen.title)
+    }
     for (let index = 0; index < candidates.length; index++) {
       const candidate = candidates[index]
       const proximity = 1 - Math.abs(candidate.fraction - chosen.fraction) * maxLabelCount
