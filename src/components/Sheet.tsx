@@ -9,6 +9,8 @@ import {
   useCallback,
   useContext,
   useEffect,
+  useEffectEvent,
+  useState,
   useMemo,
   useRef,
   type PropsWithChildren,
@@ -40,6 +42,7 @@ const Backdrop = (props: BottomSheetBackdropProps) => (
     appearsOnIndex={0}
     disappearsOnIndex={-1}
     opacity={0.4}
+    onPress={useCloseSheet()}
     accessibilityLabel="Close"
     accessibilityHint="Closes the sheet"
   />
@@ -90,9 +93,19 @@ export const Sheet = ({
   const sheetRef = useRef<BottomSheet>(null)
   const insets = useSafeAreaInsets()
   const { width } = useWindowDimensions()
-  const closeSheet = useCallback(() => sheetRef.current?.forceClose(EXIT_ANIMATION), [])
+  const [isClosing, setIsClosing] = useState(false)
+  const closeSheet = useCallback(() => setIsClosing(true), [])
   const snapPoints = useMemo(() => (height ? [height] : undefined), [height])
   useFocusReturn()
+
+  // The library reports no close for a sheet that has not started to open, so a timer ends it.
+  const handleClosed = useEffectEvent(onClose)
+  useEffect(() => {
+    if (!isClosing) return
+    sheetRef.current?.forceClose(EXIT_ANIMATION)
+    const timer = setTimeout(() => handleClosed(), EXIT_DURATION_MS)
+    return () => clearTimeout(timer)
+  }, [isClosing])
 
   return (
     <Modal
@@ -102,27 +115,27 @@ export const Sheet = ({
       aria-label={accessibilityLabel}
       onRequestClose={closeSheet}>
       <GestureHandlerRootView style={styles.root} onAccessibilityEscape={closeSheet}>
-        <BottomSheet
-          ref={sheetRef}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          animationConfigs={ENTRY_SPRING}
-          backdropComponent={Backdrop}
-          backgroundComponent={Background}
-          handleComponent={Handle}
-          activeOffsetY={VERTICAL_DRAG_THRESHOLD}
-          enablePanDownToClose
-          enableContentPanningGesture={!hasDraggableContent}
-          enableDynamicSizing={!height}
-          snapPoints={snapPoints}
-          topInset={insets.top + spacing.sm}
-          style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
-          onClose={onClose}>
-          <CloseSheetContext value={closeSheet}>
+        <CloseSheetContext value={closeSheet}>
+          <BottomSheet
+            ref={sheetRef}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            animationConfigs={ENTRY_SPRING}
+            backdropComponent={Backdrop}
+            backgroundComponent={Background}
+            handleComponent={Handle}
+            activeOffsetY={VERTICAL_DRAG_THRESHOLD}
+            enablePanDownToClose
+            enableContentPanningGesture={!hasDraggableContent}
+            enableDynamicSizing={!height}
+            snapPoints={snapPoints}
+            topInset={insets.top + spacing.sm}
+            style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
+            onClose={onClose}>
             <CardColorContext value="sheetCard">{children}</CardColorContext>
-          </CloseSheetContext>
-        </BottomSheet>
+          </BottomSheet>
+        </CloseSheetContext>
       </GestureHandlerRootView>
     </Modal>
   )

@@ -12,13 +12,12 @@ interface LineLayerProps {
   elapsedFraction: number
 }
 
-/** The whole line in the elapsed colour, under its remaining part, its ring and its arrowhead. */
+/** The whole line in the elapsed colour, under its remaining part and its start ring. */
 export const LineLayer = ({ layout, elapsedFraction }: LineLayerProps) => {
   const colors = useColors()
   const { line, lineWidth } = layout
   const linePath = useMemo(() => toSvgPath(line), [line])
-  const { startRing, arrowhead } = getLineEnds(line, lineWidth)
-  const hasRemainder = elapsedFraction < 1
+  const { startRing } = getLineEnds(line, lineWidth)
 
   return (
     <CanvasLayer size={layout.viewport}>
@@ -28,7 +27,7 @@ export const LineLayer = ({ layout, elapsedFraction }: LineLayerProps) => {
         stroke={colors.lineElapsed}
         strokeWidth={lineWidth}
       />
-      {hasRemainder && (
+      {elapsedFraction < 1 && (
         <StrokePath
           testID="remaining-line"
           d={toSvgPath(slicePolyline(line, elapsedFraction, 1))}
@@ -36,11 +35,6 @@ export const LineLayer = ({ layout, elapsedFraction }: LineLayerProps) => {
           strokeWidth={lineWidth}
         />
       )}
-      <StrokePath
-        d={toSvgPath(arrowhead)}
-        stroke={hasRemainder ? colors.lineRemaining : colors.lineElapsed}
-        strokeWidth={lineWidth}
-      />
       <Circle
         cx={startRing.x}
         cy={startRing.y}

@@ -2,18 +2,21 @@ import { memo } from 'react'
 import { StrokePath } from '@/components/StrokePath'
 import { getFadedColor, getVisibleColor } from '@/theme/contrast'
 import { useColors } from '@/theme/useColors'
+import { toSvgPath } from '@/utils/polyline'
+import { getLineEnds } from '../layout/lineEnds'
 import type { TimelineLayout } from '../layout/types'
 import { CanvasLayer } from './CanvasLayer'
 import { buildMarkPaths, toSegmentPath, type MarkPath } from './markPaths'
 
 interface MarkLayerProps {
   layout: TimelineLayout
+  /** Events that end by this time are faded. Infinity once the whole period has elapsed. */
   finishedTime: number
 }
 
-/** Leader lines, tails, bars and dots. */
+/** Leader lines, tails, the arrowhead, bars and dots. */
 export const MarkLayer = memo(({ layout, finishedTime }: MarkLayerProps) => {
-  const { background, separator } = useColors()
+  const { background, separator, lineElapsed, lineRemaining } = useColors()
   const { tails, bars, outlines, dots } = buildMarkPaths(layout, finishedTime, background)
 
   const getStroke = ({ color, isFinished, path, width }: MarkPath) => {
@@ -32,6 +35,11 @@ export const MarkLayer = memo(({ layout, finishedTime }: MarkLayerProps) => {
       {tails.map(tail => (
         <StrokePath key={tail.key} testID="event-tails" {...getStroke(tail)} />
       ))}
+      <StrokePath
+        d={toSvgPath(getLineEnds(layout.line, layout.lineWidth).arrowhead)}
+        stroke={finishedTime === Infinity ? lineElapsed : lineRemaining}
+        strokeWidth={layout.lineWidth}
+      />
       {bars.map(bar => (
         <StrokePath key={bar.key} strokeLinecap="butt" {...getStroke(bar)} />
       ))}
