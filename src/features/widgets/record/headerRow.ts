@@ -19,8 +19,9 @@ type HeaderRow = Pick<WidgetLayout, 'texts' | 'dots' | 'labels'>
 const formatOverflow = (scene: Scene, unnamedCount: number, hasNames: boolean): string | null => {
   const count = scene.omittedCount + unnamedCount
   if (count === 0) return null
-  if (scene.period.mode !== 'day')
+  if (scene.period.mode !== 'day') {
     return scene.period.mode === 'week' ? 'Next events' : 'Highlights'
+  }
   return hasNames ? `+${count}` : `+${count} more`
 }
 

@@ -3,8 +3,8 @@ import type { Task } from '../record/types'
 /** React Native provides this global, but its type definitions omit it. */
 declare const performance: { now: () => number }
 
-/** With the longest step of a task added, a slice stays within 8 ms without a JIT. */
-const SLICE_BUDGET_MS = 2
+/** A slice ends with the step that exceeds this. The longest step is one layout of a few ms. */
+const SLICE_BUDGET_MS = 1
 
 export interface TimeSlicer {
   /** Pauses if the slice's budget is used up. Rejects once the update is superseded. */
