@@ -33,7 +33,7 @@ const setSwitch = async (name, value) => {
 
 /** Sends the event that the iOS wheel sends when it stops on `itemLabel`. */
 const selectOption = async (pickerLabel, itemLabel) => {
-  const picker = screen.getByLabelText(pickerLabel)
+  const picker = screen.getAllByLabelText(pickerLabel).find(({ props }) => props.items)
   const newIndex = picker.props.items.findIndex(item => item.label === itemLabel)
   fireEvent(picker, 'change', { nativeEvent: { newIndex } })
   await advanceTime()
@@ -48,6 +48,7 @@ const enterDayHours = async (start, end) => {
 const setWeekStart = async weekday => {
   await press(/^Week starts on/)
   await selectOption('Week starts on', weekday)
+  await press('Done')
 }
 
 const emitCalendarChange = async calendar => {

@@ -93,8 +93,8 @@ export const SETTINGS_STATES: ScreenState[] = [
   createState('hours', {}, openDayHours),
   createState('hours-invalid', {}, async page => {
     await openDayHours(page)
-    await page.getByLabel('Start', { exact: true }).selectOption('18:00')
-    await page.getByLabel('End', { exact: true }).selectOption('09:00')
+    await page.getByLabel('Start', { exact: true }).selectOption('18')
+    await page.getByLabel('End', { exact: true }).selectOption('9')
   }),
   createState(
     'hours-overnight',

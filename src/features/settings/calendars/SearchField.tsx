@@ -1,6 +1,6 @@
 import CircleX from 'lucide-react-native/icons/circle-x'
 import Search from 'lucide-react-native/icons/search'
-import { Keyboard, StyleSheet, TextInput, View } from 'react-native'
+import { I18nManager, Keyboard, StyleSheet, TextInput, View } from 'react-native'
 import { Icon } from '@/components/Icon'
 import { IconButton } from '@/components/IconButton'
 import { HeaderAction } from '@/components/ScreenHeader'
@@ -21,6 +21,7 @@ export const SearchField = ({ query, onChange }: SearchFieldProps) => {
   const colors = useColors()
   // A line height would shift the text of a single-line input on iOS.
   const { fontFamily, fontSize } = useTextStyle('body', BAR_MAX_FONT_SCALE)
+  const textAlign = I18nManager.isRTL ? 'right' : 'left'
   const cancelSearch = () => {
     Keyboard.dismiss()
     onChange(null)
@@ -42,7 +43,7 @@ export const SearchField = ({ query, onChange }: SearchFieldProps) => {
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"
-          style={[styles.input, { fontFamily, fontSize, color: colors.textPrimary }]}
+          style={[styles.input, { fontFamily, fontSize, textAlign, color: colors.textPrimary }]}
         />
         {!!query && (
           <IconButton

@@ -3,13 +3,14 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { Card } from '@/components/Card'
 import { ErrorText } from '@/components/ErrorText'
-import { HeaderAction, ScreenHeader } from '@/components/ScreenHeader'
+import { HeaderAction } from '@/components/ScreenHeader'
 import { Sheet, SheetContent, useCloseSheet } from '@/components/Sheet'
 import { SwitchRow } from '@/components/SwitchRow'
 import { spacing } from '@/theme/metrics'
 import type { DayHours } from '@/types/settings'
 import { getDayHoursError } from '@/utils/dayHours'
 import { playHaptic } from '@/utils/haptics'
+import { SheetHeader } from '../components/SheetHeader'
 import { DayHoursBar } from './DayHoursBar'
 import { describeDayLength, getHourSpans } from './dayHoursSummary'
 import { HourField } from './HourField'
@@ -37,13 +38,11 @@ const DayHoursForm = ({ initialHours, onSave }: DayHoursFormProps) => {
 
   return (
     <SheetContent>
-      <View style={styles.header}>
-        <ScreenHeader
-          title={TITLE}
-          leading={<HeaderAction label="Cancel" onPress={closeSheet} />}
-          trailing={<HeaderAction label="Save" isPrimary disabled={!!error} onPress={saveHours} />}
-        />
-      </View>
+      <SheetHeader
+        title={TITLE}
+        leading={<HeaderAction label="Cancel" onPress={closeSheet} />}
+        trailing={<HeaderAction label="Save" isPrimary disabled={!!error} onPress={saveHours} />}
+      />
       <View>
         <Card>
           <View style={styles.editor}>
@@ -96,8 +95,6 @@ export const DayHoursSheet = ({ onClose, ...formProps }: DayHoursSheetProps) => 
 )
 
 const styles = StyleSheet.create({
-  // `ScreenHeader` has its own padding.
-  header: { marginHorizontal: -spacing.md, marginBottom: -spacing.sm },
   editor: { gap: spacing.md, padding: spacing.md },
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
   footer: { paddingTop: spacing.sm, paddingHorizontal: spacing.md },

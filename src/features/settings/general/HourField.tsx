@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native'
+import { I18nManager, StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { useRegionalSettings } from '@/store/appContext'
 import { radii, spacing } from '@/theme/metrics'
@@ -9,6 +9,9 @@ import { formatHour, HOURS_PER_DAY } from './dayHoursSummary'
 
 /** Fits "12 PM" with the padding and arrow of Android's drop-down. */
 const MIN_DROPDOWN_WIDTH = 104
+
+/** In a right-to-left layout, Android's picker would otherwise show "8 AM" as "AM 8". */
+const LEFT_TO_RIGHT_MARK = '\u200e'
 
 interface HourFieldProps {
   label: string
@@ -23,6 +26,7 @@ export const HourField = ({ label, minHour, hour, onChange }: HourFieldProps) =>
   const colors = useColors()
   const regional = useRegionalSettings()
   const minWidth = MIN_DROPDOWN_WIDTH * useFontScale()
+  const directionMark = I18nManager.isRTL ? LEFT_TO_RIGHT_MARK : ''
   const dropdownFrame = [styles.dropdown, { backgroundColor: colors.cardControlFill }]
 
   return (
@@ -35,7 +39,7 @@ export const HourField = ({ label, minHour, hour, onChange }: HourFieldProps) =>
           label={label}
           values={Array.from({ length: HOURS_PER_DAY }, (_, index) => minHour + index)}
           selectedValue={hour}
-          formatValue={value => formatHour(value, regional)}
+          formatValue={value => directionMark + formatHour(value, regional)}
           onChange={onChange}
         />
       </View>

@@ -1,4 +1,3 @@
-import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { FormRow } from '@/components/FormRow'
 import { useSettingsStore } from '@/store/appContext'
@@ -6,6 +5,7 @@ import { useFontScale, useIsLargeText } from '@/theme/useFontScale'
 import type { Weekday } from '@/types/time'
 import { WEEKDAY_NAMES } from '@/utils/dateFormat'
 import { IS_WHEEL_PICKER, OptionPicker } from '../components/OptionPicker'
+import { WheelRow } from './WheelRow'
 
 const LABEL = 'Week starts on'
 const WEEKDAYS: Weekday[] = [1, 2, 3, 4, 5, 6, 0]
@@ -18,7 +18,6 @@ export const WeekStartRow = () => {
   const updateSettings = useSettingsStore(state => state.updateSettings)
   const fontScale = useFontScale()
   const isLargeText = useIsLargeText()
-  const [isWheelVisible, setIsWheelVisible] = useState(false)
 
   const picker = (
     <OptionPicker
@@ -33,14 +32,9 @@ export const WeekStartRow = () => {
 
   if (IS_WHEEL_PICKER) {
     return (
-      <>
-        <FormRow
-          label={LABEL}
-          value={WEEKDAY_NAMES[weekStart]}
-          onPress={() => setIsWheelVisible(!isWheelVisible)}
-        />
-        {isWheelVisible && picker}
-      </>
+      <WheelRow label={LABEL} value={WEEKDAY_NAMES[weekStart]}>
+        {picker}
+      </WheelRow>
     )
   }
   return (

@@ -1,0 +1,31 @@
+import { useState, type PropsWithChildren } from 'react'
+import { Card } from '@/components/Card'
+import { FormRow } from '@/components/FormRow'
+import { HeaderAction } from '@/components/ScreenHeader'
+import { Sheet, SheetContent, useCloseSheet } from '@/components/Sheet'
+import { SheetHeader } from '../components/SheetHeader'
+
+const DoneAction = () => <HeaderAction label="Done" isPrimary onPress={useCloseSheet()} />
+
+interface WheelRowProps extends PropsWithChildren {
+  label: string
+  value: string
+}
+
+/** Opens its wheel picker in a sheet, since an inline wheel could open below the visible area. */
+export const WheelRow = ({ label, value, children }: WheelRowProps) => {
+  const [isOpen, setIsOpen] = useState(false)
+  return (
+    <>
+      <FormRow label={label} value={value} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Sheet accessibilityLabel={label} hasDraggableContent onClose={() => setIsOpen(false)}>
+          <SheetContent>
+            <SheetHeader title={label} trailing={<DoneAction />} />
+            <Card>{children}</Card>
+          </SheetContent>
+        </Sheet>
+      )}
+    </>
+  )
+}
