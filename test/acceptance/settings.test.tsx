@@ -33,7 +33,7 @@ const setSwitch = async (name, value) => {
 
 /** Sends the event that the iOS wheel sends when it stops on `itemLabel`. */
 const selectOption = async (pickerLabel, itemLabel) => {
-  const picker = screen.getAllByLabelText(pickerLabel).find(({ props }) => props.items)
+  const picker = screen.getAllByLabelText(pickerLabel).find(({ props }) => props.items)!
   const newIndex = picker.props.items.findIndex(item => item.label === itemLabel)
   fireEvent(picker, 'change', { nativeEvent: { newIndex } })
   await advanceTime()
