@@ -64,7 +64,7 @@ module.exports = {
   overrides: [
     { files: ['*.mts', '*.mjs'], parser: '@typescript-eslint/parser', env: { node: true } },
     { files: ['test/**', '*.test.*'], env: { jest: true }, globals: { setTimeZone: 'readonly' } },
-    { files: ['dev/**', 'test/e2e/**'], env: { browser: true } },
+    { files: ['dev/**', 'test/e2e/**', 'bench/browser/**'], env: { browser: true } },
     {
       files: ['src/**', 'App.tsx', 'index.js'],
       excludedFiles: ['*.test.*'],

@@ -37,6 +37,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
     { name: 'screenshots', testDir: 'test/screenshots' },
+    { name: 'bench', testDir: 'bench/browser', workers: 1 },
   ],
   // A bundled preview loads several times faster than the development server's modules.
   webServer: {

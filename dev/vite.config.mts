@@ -34,7 +34,7 @@ const workletsPlugin: Plugin = {
   },
 }
 
-const define = { global: 'globalThis', __DEV__: 'true' }
+const define = { global: 'globalThis', __DEV__: String(process.env.NODE_ENV !== 'production') }
 
 export default defineConfig({
   root: resolvePath('.'),
