@@ -2,7 +2,6 @@ import { expect, type Page } from '@playwright/test'
 import { getButton } from '../e2e/preview'
 import type { ScreenState } from './screenState'
 
-/** Waits for the entry animation, during which a click would scroll the sheet's container. */
 export const openMonthSheet = async (page: Page) => {
   await getButton(page, /Choose a date$/).click()
   await expect(page.getByTestId('date-grid')).toBeInViewport({ ratio: 1 })
@@ -11,7 +10,8 @@ export const openMonthSheet = async (page: Page) => {
 const showNextMonth = async (page: Page, gatewayChanges: object) => {
   await openMonthSheet(page)
   await page.evaluate(changes => Object.assign(window.previewCalendar, changes), gatewayChanges)
-  await page.getByRole('dialog').getByLabel('Next month').click()
+  // `click` would scroll the container of a sheet that is still moving.
+  await page.getByRole('dialog').getByLabel('Next month').dispatchEvent('click')
 }
 
 export const MONTH_SHEET_STATES: ScreenState[] = [
