@@ -19,8 +19,9 @@ const HIGHLIGHT_OPTIONS = {
 /** A dot beside the line prefers its own side; the dots on the line alternate. */
 const alternateLabelSides = (track: Track, dots: readonly PlacedEvent[]): void =>
   dots.forEach((dot, index) => {
-    if (index > 0 && isOnLine(track, dot))
+    if (index > 0 && isOnLine(track, dot)) {
       dot.labelSide = dots[index - 1].labelSide === 'left' ? 'right' : 'left'
+    }
   })
 
 const placeLabels = (

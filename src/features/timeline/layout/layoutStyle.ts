@@ -1,3 +1,4 @@
+import { spacing } from '@/theme/metrics'
 import { MAX_FONT_SCALE } from '@/theme/typography'
 import type { LayoutStyle } from './types'
 
@@ -11,4 +12,5 @@ export const getAppLayoutStyle = (fontScale: number): LayoutStyle => ({
   showsStartTimes: true,
   showsLabels: true,
   showsNowBadge: true,
+  sideMargin: spacing.xs,
 })

@@ -1,6 +1,12 @@
 import type { Rect } from '@/types/geometry'
 import { isOnLine } from './dots/tails'
-import { fillCircle, fillPolyline, fillRect, fillSegment } from './geometry/fillShapes'
+import {
+  fillCircle,
+  fillPolyline,
+  fillRect,
+  fillSegment,
+  fillSideMargins,
+} from './geometry/fillShapes'
 import { OccupancyGrid } from './geometry/OccupancyGrid'
 import type { Track } from './geometry/track'
 import { getLineEnds } from './lineEnds'
@@ -32,10 +38,11 @@ export const createGrid = ({
   return grid
 }
 
-export const createObstacles = (input: TimelineLayoutInput): Obstacles => ({
-  forText: createGrid(input),
-  forLeaders: createGrid(input),
-})
+export const createObstacles = (input: TimelineLayoutInput): Obstacles => {
+  const forText = createGrid(input)
+  fillSideMargins(forText, input.viewport, input.style.sideMargin ?? 0)
+  return { forText, forLeaders: createGrid(input) }
+}
 
 export const cloneObstacles = ({ forText, forLeaders }: Obstacles): Obstacles => ({
   forText: forText.clone(),

@@ -13,6 +13,7 @@ import type { OccupancyGrid } from './geometry/OccupancyGrid'
 import { getOuterSide, type Track } from './geometry/track'
 import { labelHighlights } from './labels/highlights'
 import { LabelPlacer } from './labels/LabelPlacer'
+import type { LabelOptions } from './labels/labelRequest'
 import { reserveNowMarker } from './nowMarkerRoom'
 import { addDot, addLine, createObstacles } from './obstacles'
 import { placeScaleMarks } from './scale/scaleMarks'
@@ -28,7 +29,16 @@ const LONG_EVENT_LANES = [0, -1]
 /** The corners of the boxes that cover a stack may be this far from it. */
 const STACK_STAIR_SIZE = 7
 
-const LABEL_OPTIONS = { maxWidthInEms: 8, reachInEms: 9, sideCost: 45, requiresLeader: true }
+/**
+ * A dot joins the line only once its label is placed, so an earlier label could seem to be its own
+ * without a leader. The few names of a year stand back, beyond its ring of months.
+ */
+const getLabelOptions = ({ mode }: Period): LabelOptions => ({
+  maxWidthInEms: mode === 'year' ? 10 : 8,
+  reachInEms: 9,
+  sideCost: 45,
+  minLeaderLength: mode === 'year' ? 24 : 1,
+})
 
 const getStartFractions = (events: readonly TimelineEvent[], period: Period): Float64Array => {
   const { start: periodStart } = period
@@ -104,10 +114,11 @@ export const getStackContent = (
     if (
       isNew &&
       (!allocator.isFree(dot) || stackSet.slotIndex.hasPointWithin(dot.x, dot.y, clearance))
-    )
+    ) {
       return false
+    }
     dot.labelSide = getOuterSide(track, dot.startFraction) === 1 ? 'right' : 'left'
-    if (!placer.placeLabel(dot, LABEL_OPTIONS)) return false
+    if (!placer.placeLabel(dot, getLabelOptions(period))) return false
     if (isNew) {
       lineDots[index] = dot
       allocator.addDot(dot)

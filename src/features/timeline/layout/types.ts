@@ -16,6 +16,8 @@ export interface LayoutStyle {
   showsLabels: boolean
   /** True keeps room for the time beside the now tick. */
   showsNowBadge: boolean
+  /** Kept free of text and stacks at the left and right edges of the viewport. */
+  sideMargin?: number
 }
 
 export interface TimelineLayoutInput {

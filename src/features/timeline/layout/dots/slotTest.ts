@@ -1,5 +1,5 @@
 import { getDistance } from '@/utils/polyline'
-import { fillCircle, fillPolyline } from '../geometry/fillShapes'
+import { fillCircle, fillPolyline, fillSideMargins } from '../geometry/fillShapes'
 import { OccupancyGrid } from '../geometry/OccupancyGrid'
 import type { Track } from '../geometry/track'
 import { createGrid } from '../obstacles'
@@ -20,8 +20,7 @@ export const createSlotTest = (
   const grid = createGrid(input)
   grid.fillBox(0, 0, width, radius)
   grid.fillBox(0, height - radius, width, height)
-  grid.fillBox(0, 0, radius, height)
-  grid.fillBox(width - radius, 0, width, height)
+  fillSideMargins(grid, input.viewport, (input.style.sideMargin ?? 0) + radius)
   fillPolyline(grid, track.line, 0)
 
   // Stacks begin closer to a line dot than a grid resolves, so this one only selects exact tests.

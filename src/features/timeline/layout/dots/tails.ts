@@ -50,8 +50,9 @@ const sampleOffsetCurve = (track: Track, start: number, end: number, offset: num
   }
   const stepCount = Math.ceil(((end - start) * track.length) / SAMPLE_SPACING) || 1
   const span = (end - start) / stepCount
-  for (let step = 0; step < stepCount; step++)
+  for (let step = 0; step < stepCount; step++) {
     addVertex(start + step * span, start + (step + 1) * span, 0)
+  }
   return points
 }
 

@@ -67,8 +67,9 @@ export class OccupancyGrid {
     let mask = -1 << firstColumn
     for (let word = firstColumn >> 5; word <= lastWord; word++) {
       if (word === lastWord) mask &= ~(-2 << lastColumn)
-      for (let index = startIndex + word; index < endIndex; index += wordsPerRow)
+      for (let index = startIndex + word; index < endIndex; index += wordsPerRow) {
         words[index] |= mask
+      }
       mask = -1
     }
   }

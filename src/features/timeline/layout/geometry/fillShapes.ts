@@ -1,4 +1,4 @@
-import type { Point, Rect } from '@/types/geometry'
+import type { Point, Rect, Size } from '@/types/geometry'
 import type { OccupancyGrid } from './OccupancyGrid'
 
 /** A diagonal stroke is covered with boxes whose shorter side is about this long. */
@@ -14,6 +14,16 @@ export const fillRect = (grid: OccupancyGrid, rect: Rect, paddingX = 0, paddingY
     rect.x + rect.width + paddingX - EDGE_EPSILON,
     rect.y + rect.height + paddingY - EDGE_EPSILON,
   )
+
+export const fillSideMargins = (
+  grid: OccupancyGrid,
+  { width, height }: Size,
+  margin: number,
+): void => {
+  if (margin === 0) return
+  fillRect(grid, { x: 0, y: 0, width: margin, height })
+  fillRect(grid, { x: width - margin, y: 0, width: margin, height })
+}
 
 /** Covers the circle with a wide and a tall box. */
 export const fillCircle = (grid: OccupancyGrid, { x, y }: Point, radius: number): void => {
@@ -68,8 +78,8 @@ export const fillPolyline = (
       top = nextTop
       bottom = nextBottom
     }
-    if (index > startIndex)
+    if (index > startIndex) {
       grid.fillBox(left - radius, top - radius, right + radius, bottom + radius)
-    else fillSegment(grid, points[index], points[++index], radius)
+    } else fillSegment(grid, points[index], points[++index], radius)
   }
 }

@@ -60,7 +60,7 @@ export class LabelPlacer {
     const request = createLabelRequest(dot, normal, options, metrics.title, obstacles.forText)
     const findNearPosition = (nearRequest: LabelRequest): LabelPosition | null => {
       if (slot) return findTierPosition(nearRequest, slot, track, input.viewport)
-      return options.requiresLeader
+      return nearRequest.minLeaderLength > 0
         ? null
         : findAdjacentPosition(nearRequest, rect => this.isUnambiguous(dot, rect))
     }

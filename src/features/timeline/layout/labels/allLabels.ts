@@ -25,7 +25,7 @@ const DISTANT: LabelOptions = {
 /** Places labels in tiers first, and the rest wherever there is room. */
 const TIERED: LabelOptions = { ...MINIMAL, maxWidthInEms: 8 }
 const TIER_WIDTH_IN_EMS = 14
-const MIN_TIER_WIDTH_IN_EMS = 6.5
+const MIN_TIER_WIDTH_IN_EMS = 6.8
 const MIN_TIER_ROW_COUNT = 5
 const MAX_TIERED_COUNT = 22
 
@@ -66,11 +66,18 @@ const getStrategies = (
   if (!isRetried) return [coverage > 0.35 ? MINIMAL : { ...COMPACT, allowsCrossing: false }]
   if (coverage > 0.6) return [DISTANT, DISTANT]
   if (coverage > 0.35) return [DISTANT, DISTANT, DISTANT]
-  if (coverage > 0.24 || lengthPerLabel < 2 * lineHeight) return [COMPACT, DISTANT, DISTANT]
+  if (coverage > 0.24 || lengthPerLabel < 2 * lineHeight)
+    return [COMPACT, DISTANT, DISTANT, DISTANT, DISTANT]
   return allowsTiers
     ? [{ ...SPACIOUS, allowsCrossing: false }, TIERED, DISTANT]
-    : [SPACIOUS, DISTANT, DISTANT]
+    : [SPACIOUS, DISTANT, DISTANT, DISTANT]
 }
+
+/** The current or next event is named if at all possible, and with most of its title. */
+const getFirstLabelOptions = (options: LabelOptions): LabelOptions =>
+  options === DISTANT
+    ? options
+    : { ...options, maxWidthInEms: SPACIOUS.maxWidthInEms, allowsCrossing: true }
 
 /** Places as many of the first dots of `order` in tiers as there are rows, and returns the rest. */
 const placeTiers = (
@@ -116,9 +123,10 @@ export const placeAllLabels = (
     const placer = new LabelPlacer(input, track, cloneObstacles(obstacles), dots)
     const failedDots: PlacedEvent[] = []
     for (const dot of options === TIERED ? placeTiers(input, obstacles, placer, order) : order) {
-      const dotOptions = dot === firstDot ? { ...options, allowsCrossing: true } : options
-      if (failedDots.length >= MAX_FAILURE_COUNT || !placer.placeLabel(dot, dotOptions))
+      const dotOptions = dot === firstDot ? getFirstLabelOptions(options) : options
+      if (failedDots.length >= MAX_FAILURE_COUNT || !placer.placeLabel(dot, dotOptions)) {
         failedDots.push(dot)
+      }
     }
     return { placer, failedDots }
   }

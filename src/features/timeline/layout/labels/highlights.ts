@@ -59,8 +59,12 @@ const getCandidates = (
         ONE_OFF_WEIGHT / (titleCounts.get(title) ?? 1) +
         (DURATION_WEIGHT * (end - start)) / (end - start + DAY_MS) +
         (end > priorityTime ? UPCOMING_WEIGHT : 0)
-      if (score <= minScore || section.some(other => other.title === title && other.score >= score))
+      if (
+        score <= minScore ||
+        section.some(other => other.title === title && other.score >= score)
+      ) {
         continue
+      }
       section = section.filter(other => other.title !== title)
       section.push({ index, title, fraction: getFraction(period, start), score })
       section.sort((first, second) => second.score - first.score).splice(CANDIDATES_PER_SECTION)

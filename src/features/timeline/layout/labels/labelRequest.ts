@@ -19,7 +19,8 @@ export interface LabelOptions {
   sideCost: number
   /** Claims room for the start time at once. Otherwise it is added later where it fits. */
   includesTime?: boolean
-  requiresLeader?: boolean
+  /** Requires a leader of at least this length. */
+  minLeaderLength?: number
   /** Lets a leader cross another leader or a scale label when it has no other way. */
   allowsCrossing?: boolean
 }
@@ -54,6 +55,7 @@ export const createLabelRequest = (
     dotReach: Math.round(dot.radius + dot.outlineWidth),
     fan: getFan(dot.labelSide === 'left' ? normal : { x: -normal.x, y: -normal.y }),
     sideCost: options.sideCost,
+    minLeaderLength: options.minLeaderLength ?? 0,
     titleWidth,
     minWidth,
     width: Math.max(minWidth, Math.min(titleWidth, maxWidth)),

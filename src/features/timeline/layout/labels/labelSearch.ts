@@ -14,6 +14,7 @@ export interface LabelRequest {
   fan: readonly Ray[]
   /** The cost of taking the other side. */
   sideCost: number
+  minLeaderLength: number
   /** The label is as wide as there is room, between `minWidth` and `width`. */
   minWidth: number
   width: number
@@ -125,11 +126,13 @@ const searchRays = (
     for (let gapIndex = 0; LEADER_GAPS[gapIndex] < freeGap; gapIndex++) {
       const gap = LEADER_GAPS[gapIndex]
       if (rayCost + gap >= costLimit) break
+      if (gap < request.minLeaderLength) continue
       const distance = dotReach + gap
       const position = fitLabel(request, ray, distance, rayCost + gap)
       if (position === null || position.cost >= costLimit) continue
-      if (textObstacles.castRay(dot, ray, dotReach + 5, distance) < distance)
+      if (textObstacles.castRay(dot, ray, dotReach + 5, distance) < distance) {
         position.cost += CROSSING_COST
+      }
       if (position.cost >= costLimit) continue
       position.hasLeader = true
       best = position

@@ -1,7 +1,6 @@
 import type { Size } from '@/types/geometry'
 import type { OccupancyGrid } from '../geometry/OccupancyGrid'
 import type { Track } from '../geometry/track'
-import { TEXT_GAP } from '../obstacles'
 import type { PlacedEvent } from '../types'
 import type { LabelPosition, LabelRequest } from './labelSearch'
 import { getFan } from './rays'
@@ -28,6 +27,7 @@ const FIRST_ROW_OFFSET = 24
 const MIN_LEADER_SPACING = 4
 const MIN_LEADER_LENGTH = 8
 const ROW_GAP = 2
+const EDGE_MARGIN = 8
 
 export const isFlat = ({ bounds }: Track): boolean => bounds.height < MAX_FLAT_ASPECT * bounds.width
 
@@ -97,7 +97,7 @@ export const findTierPosition = (
   const { centerY, dotReach, height, textObstacles } = request
   const width = Math.min(
     request.width,
-    (side < 0 ? viewport.width - leaderX : leaderX) - TEXT_GAP - 2,
+    (side < 0 ? viewport.width - leaderX : leaderX) - EDGE_MARGIN,
   )
   if (width < request.minWidth) return null
   const x = side < 0 ? leaderX : leaderX - width

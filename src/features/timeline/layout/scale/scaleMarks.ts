@@ -48,8 +48,11 @@ export const placeScaleMarks = (
           size,
         )
         const { x, y, width, height } = textRect
-        if (!obstacles.forText.isBoxFree(x - TEXT_PADDING, y, x + width + TEXT_PADDING, y + height))
+        if (
+          !obstacles.forText.isBoxFree(x - TEXT_PADDING, y, x + width + TEXT_PADDING, y + height)
+        ) {
           continue
+        }
         const from = movePoint(point, direction, lineRadius + TICK_START)
         return {
           text,
