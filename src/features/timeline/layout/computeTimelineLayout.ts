@@ -6,7 +6,7 @@ import { fitLine } from './fitLine'
 import { createTrack } from './geometry/track'
 import { getLaneContent } from './laneLayout'
 import { getStackContent } from './stackLayout'
-import type { TimelineLayout, TimelineLayoutInput } from './types'
+import type { Steps, TimelineLayout, TimelineLayoutInput } from './types'
 
 /** Up to these counts every event has a full-size dot and a tail. Above them, dots are stacked. */
 const MAX_LANE_EVENT_COUNTS = { day: 200, week: 200, month: 60, year: 60 }
@@ -16,8 +16,8 @@ const getEventsOnLine = (events: readonly TimelineEvent[], period: Period): Time
   return events.filter(event => overlapsRange(event, period) && !(hidesAllDay && event.allDay))
 }
 
-/** Places the events of a period, their names and a scale along a drawing. */
-export const computeTimelineLayout = (input: TimelineLayoutInput): TimelineLayout => {
+/** `computeTimelineLayout` for background work: it pauses before each attempt at the labels. */
+export function* computeTimelineLayoutInSteps(input: TimelineLayoutInput): Steps<TimelineLayout> {
   const { period, viewport, style, reservedRects = [] } = input
   const track = createTrack(fitLine(input))
   const events = getEventsOnLine(input.events, period)
@@ -26,7 +26,15 @@ export const computeTimelineLayout = (input: TimelineLayoutInput): TimelineLayou
       ? placeDotsInLanes(input, track, events)
       : null
   const content = laneDots
-    ? getLaneContent(input, track, laneDots)
+    ? yield* getLaneContent(input, track, laneDots)
     : getStackContent(input, track, events)
   return { viewport, style, reservedRects, line: track.line, ...content }
+}
+
+/** Places the events of a period, their names and a scale along a drawing. */
+export const computeTimelineLayout = (input: TimelineLayoutInput): TimelineLayout => {
+  const steps = computeTimelineLayoutInSteps(input)
+  let step = steps.next()
+  while (!step.done) step = steps.next()
+  return step.value
 }

@@ -8,7 +8,7 @@ import { LabelPlacer } from './labels/LabelPlacer'
 import { reserveNowMarker } from './nowMarkerRoom'
 import { addDot, addLine, createObstacles, type Obstacles } from './obstacles'
 import { placeScaleMarks } from './scale/scaleMarks'
-import type { LayoutContent, PlacedEvent, PlacedLabel, TimelineLayoutInput } from './types'
+import type { LayoutContent, PlacedEvent, PlacedLabel, Steps, TimelineLayoutInput } from './types'
 
 const HIGHLIGHT_OPTIONS = {
   maxWidthInEms: 10,
@@ -24,15 +24,15 @@ const alternateLabelSides = (track: Track, dots: readonly PlacedEvent[]): void =
     }
   })
 
-const placeLabels = (
+function* placeLabels(
   input: TimelineLayoutInput,
   track: Track,
   obstacles: Obstacles,
   dots: readonly PlacedEvent[],
-): PlacedLabel[] => {
+): Steps<PlacedLabel[]> {
   const { period, priorityTime } = input
   if (!isLongPeriod(period) || dots.length <= MAX_LABEL_COUNTS[period.mode]) {
-    return placeAllLabels(input, track, obstacles, dots)
+    return yield* placeAllLabels(input, track, obstacles, dots)
   }
   const placer = new LabelPlacer(input, track, obstacles, dots)
   const events = dots.map(dot => dot.event)
@@ -43,11 +43,11 @@ const placeLabels = (
 }
 
 /** Annotates a period in which every event has a full-size dot and a tail. */
-export const getLaneContent = (
+export function* getLaneContent(
   input: TimelineLayoutInput,
   track: Track,
   { dots, size }: LaneDots,
-): LayoutContent => {
+): Steps<LayoutContent> {
   const { style } = input
   const lineWidth = Math.min(style.lineWidth, Math.max(1.5, 0.6 * size.tailWidth))
   const obstacles = createObstacles(input)
@@ -56,7 +56,7 @@ export const getLaneContent = (
   const scaleMarks = placeScaleMarks(input, track, obstacles, 1)
   const nowBadgeRects = reserveNowMarker(input, track, obstacles)
   alternateLabelSides(track, dots)
-  const labels = style.showsLabels ? placeLabels(input, track, obstacles, dots) : []
+  const labels = style.showsLabels ? yield* placeLabels(input, track, obstacles, dots) : []
   return {
     lineWidth,
     events: dots,

@@ -1,36 +1,14 @@
 import type { Track } from '../geometry/track'
 import { cloneObstacles, createFallbackObstacles, type Obstacles } from '../obstacles'
-import type { PlacedEvent, PlacedLabel, TimelineLayoutInput } from '../types'
+import type { PlacedEvent, PlacedLabel, Steps, TimelineLayoutInput } from '../types'
 import { LabelPlacer } from './LabelPlacer'
 import { getLabelMetrics, type LabelOptions } from './labelRequest'
-import { arrangeInTiers, countTierRows, isFlat } from './tiers'
+import { getFirstLabelOptions, getStrategies, MINIMAL, TIERED } from './strategies'
+import { arrangeInTiers, countTierRows } from './tiers'
 
-/** Strategies, from the most generous to the one that fits the most names. */
-const SPACIOUS: LabelOptions = {
-  maxWidthInEms: 11,
-  reachInEms: 8,
-  sideCost: 4,
-  includesTime: true,
-  allowsCrossing: true,
-}
-const COMPACT: LabelOptions = { maxWidthInEms: 8, reachInEms: 8, sideCost: 4, allowsCrossing: true }
-const MINIMAL: LabelOptions = { maxWidthInEms: 0, reachInEms: 8, sideCost: 4 }
-const DISTANT: LabelOptions = {
-  maxWidthInEms: 0,
-  reachInEms: 12,
-  sideCost: 4,
-  allowsCrossing: true,
-}
-
-/** Places labels in tiers first, and the rest wherever there is room. */
-const TIERED: LabelOptions = { ...MINIMAL, maxWidthInEms: 8 }
 const TIER_WIDTH_IN_EMS = 14
 const MIN_TIER_WIDTH_IN_EMS = 6.8
-const MIN_TIER_ROW_COUNT = 5
 const MAX_TIERED_COUNT = 22
-
-/** Above this number of events, one attempt is made and no leader crosses another. */
-const MAX_RETRIED_COUNT = 22
 
 /** An attempt ends after this many labels have failed. */
 const MAX_FAILURE_COUNT = 80
@@ -48,36 +26,6 @@ const sortByPriority = (dots: readonly PlacedEvent[], priorityTime: number): Pla
   ...dots.filter(dot => dot.event.end > priorityTime),
   ...dots.filter(dot => dot.event.end <= priorityTime).reverse(),
 ]
-
-/** Returns the strategies to try in turn, without those that the number of labels rules out. */
-const getStrategies = (
-  { style, viewport }: TimelineLayoutInput,
-  track: Track,
-  labelCount: number,
-): LabelOptions[] => {
-  const { fontSize, lineHeight } = getLabelMetrics(style.fontScale).title
-  const lengthPerLabel = track.length / labelCount
-  // The share of the viewport that labels of eight font sizes and the line would cover.
-  const coverage =
-    ((labelCount * 8 * fontSize + track.length) * lineHeight) / (viewport.width * viewport.height)
-  const allowsTiers = isFlat(track) && countTierRows(viewport, lineHeight) >= MIN_TIER_ROW_COUNT
-  const isRetried = labelCount <= MAX_RETRIED_COUNT
-  if (allowsTiers && lengthPerLabel < 3 * fontSize) return isRetried ? [TIERED, DISTANT] : [TIERED]
-  if (!isRetried) return [coverage > 0.35 ? MINIMAL : { ...COMPACT, allowsCrossing: false }]
-  if (coverage > 0.6) return [DISTANT, DISTANT]
-  if (coverage > 0.35) return [DISTANT, DISTANT, DISTANT]
-  if (coverage > 0.24 || lengthPerLabel < 2 * lineHeight)
-    return [COMPACT, DISTANT, DISTANT, DISTANT, DISTANT]
-  return allowsTiers
-    ? [{ ...SPACIOUS, allowsCrossing: false }, TIERED, DISTANT]
-    : [SPACIOUS, DISTANT, DISTANT, DISTANT]
-}
-
-/** The current or next event is named if at all possible, and with most of its title. */
-const getFirstLabelOptions = (options: LabelOptions): LabelOptions =>
-  options === DISTANT
-    ? options
-    : { ...options, maxWidthInEms: SPACIOUS.maxWidthInEms, allowsCrossing: true }
 
 /** Places as many of the first dots of `order` in tiers as there are rows, and returns the rest. */
 const placeTiers = (
@@ -109,12 +57,12 @@ const placeTiers = (
  * the failed ones first. It keeps the attempt with the fewest misses and the longest unbroken run
  * of names from the current or next event on.
  */
-export const placeAllLabels = (
+export function* placeAllLabels(
   input: TimelineLayoutInput,
   track: Track,
   obstacles: Obstacles,
   dots: readonly PlacedEvent[],
-): PlacedLabel[] => {
+): Steps<PlacedLabel[]> {
   let order = sortByPriority(dots, input.priorityTime)
   const [firstDot] = order
   const upcomingDots = order.filter(dot => dot.event.end > input.priorityTime)
@@ -137,10 +85,12 @@ export const placeAllLabels = (
   }
 
   const [firstStrategy, ...retryStrategies] = getStrategies(input, track, dots.length)
+  yield
   let latest = runAttempt(firstStrategy)
   let best = latest
   for (const strategy of retryStrategies) {
     if (latest.failedDots.length === 0) break
+    yield
     order = [...new Set([firstDot, ...latest.failedDots.slice(0, PROMOTED_COUNT), ...order])]
     latest = runAttempt(strategy)
     if (getLoss(latest) < getLoss(best)) best = latest

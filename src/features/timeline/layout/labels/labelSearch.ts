@@ -57,6 +57,7 @@ const fitLabel = (
   const { growth } = ray
   const endX = request.centerX + ray.offsetsX[distance]
   const top = request.centerY + ray.offsetsY[distance] - ray.offsetsByHeight[height]
+  if (top < 0) return null
   // Aligning to the grid, away from the dot, lets labels stack without a gap.
   const y = ray.y > 0 ? top + (top % CELL_SIZE) : top - (top % CELL_SIZE)
   const span = request.textObstacles.findSpan(
