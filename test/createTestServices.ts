@@ -31,7 +31,7 @@ export const createTestServices = async (options: TestServiceOptions = {}) => {
         timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
         uses24HourClock: true,
         isMonthFirst: false,
-        firstWeekday: 1,
+        firstWeekday: 1 as const,
         ...options.regional,
       })),
       isTimeZoneStale: jest.fn(() => false),

@@ -57,15 +57,17 @@ export const TimelineScreen = ({ navigation, route }: ScreenProps<'Timeline'>) =
         onSelectEvents={setSheet}
         onAddEventAt={start => navigation.navigate('CreateEvent', { start })}
       />
-      <TimelineFooter
-        onRedraw={hasDrawing ? openDraw : undefined}
-        onAddEvent={() => navigation.navigate('CreateEvent')}>
-        <NowAndNextCard
-          period={period}
-          rangeEvents={rangeEvents}
-          onPress={() => setSheet('agenda')}
-        />
-      </TimelineFooter>
+      {(hasDrawing || hasAccess) && (
+        <TimelineFooter
+          onRedraw={hasDrawing ? openDraw : undefined}
+          onAddEvent={() => navigation.navigate('CreateEvent')}>
+          <NowAndNextCard
+            period={period}
+            rangeEvents={rangeEvents}
+            onPress={() => setSheet('agenda')}
+          />
+        </TimelineFooter>
+      )}
 
       {sheet === 'month' && <MonthSheet onClose={closeSheet} />}
       {sheet === 'agenda' && (

@@ -8,7 +8,8 @@ import { formatCount } from './text'
 /** The last instant of `event`, so that an exclusive end at midnight stays on the previous date. */
 const getLastInstant = (event: TimelineEvent): number => Math.max(event.start, event.end - 1)
 
-const isMultiDay = (event: TimelineEvent): boolean => !isSameDay(event.start, getLastInstant(event))
+export const isMultiDay = (event: TimelineEvent): boolean =>
+  !isSameDay(event.start, getLastInstant(event))
 
 const formatDateSpan = (
   event: TimelineEvent,

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test'
 import { createEvent, HOME_CALENDAR, WORK_CALENDAR } from '../builders'
 import { getButton } from '../e2e/preview'
 import { dragFinger, getLinePoints } from '../e2e/touch'
@@ -72,6 +73,25 @@ export const TIMELINE_STATES: ScreenState[] = [
       await page.getByRole('tab', { name: 'Year' }).click()
     },
   },
+  {
+    name: 'timeline-too-many',
+    prepare: page =>
+      page.evaluate(event => {
+        Object.assign(window.previewCalendar, { events: Array(50_001).fill(event) }).emitChange()
+      }, MEETINGS[0]),
+  },
+  {
+    name: 'timeline-storage-failed',
+    prepare: async page => {
+      await page.addInitScript(() => {
+        Storage.prototype.getItem = () => {
+          throw new Error('Storage is unavailable')
+        }
+      })
+      await page.reload()
+      await getButton(page, 'Try again').waitFor()
+    },
+  },
   { name: 'timeline-scrub-day', prepare: scrubLine },
   { name: 'timeline-scrub-week', seed: { settings: { lastMode: 'week' } }, prepare: scrubLine },
   { name: 'sheet-event', prepare: openEvent('Dentist') },
@@ -81,6 +101,7 @@ export const TIMELINE_STATES: ScreenState[] = [
     prepare: async page => {
       await changeCalendar(page, { failsOpen: true })
       await openEvent('Ward shift')(page)
+      await expect(getButton(page, 'Open in Calendar')).toBeInViewport({ ratio: 1 })
       await getButton(page, 'Open in Calendar').click()
     },
   },

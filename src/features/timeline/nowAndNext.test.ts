@@ -58,8 +58,8 @@ test('counts the events of another period', () => {
 test.each([
   ['ready', 'Nothing planned'],
   ['loading', 'Loading…'],
-  ['failed', 'Couldn’t load events'],
-  ['noAccess', 'No calendar access'],
+  ['failed', 'Couldn’t load'],
+  ['noAccess', 'No access'],
 ])('an empty period with status %s reads "%s"', (status, expected) => {
   expect(getCardText([], { status })).toBe(`Today | ${expected}`)
 })

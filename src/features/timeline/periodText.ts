@@ -38,8 +38,8 @@ const getDayTitle = ({ start, end }: Period, now: number, options: FormatOptions
 
 const STATUS_TEXTS = {
   loading: 'Loading…',
-  failed: 'Couldn’t load events',
-  noAccess: 'No calendar access',
+  failed: 'Couldn’t load',
+  noAccess: 'No access',
   noCalendars: 'No calendars',
   tooMany: 'Too many events',
 }

@@ -14,7 +14,7 @@ import { Sheet, SheetContent, useCloseSheet } from '@/components/Sheet'
 import { useCalendarStore, useRegionalSettings, useServices } from '@/store/appContext'
 import { spacing } from '@/theme/metrics'
 import type { TimelineEvent } from '@/types/calendar'
-import { formatEventDetail, formatEventTime } from '@/utils/eventText'
+import { formatEventDetail, formatEventTime, isMultiDay } from '@/utils/eventText'
 
 /** Longer titles use a smaller style, so that the details stay in view. */
 const MAX_LARGE_TITLE_LENGTH = 40
@@ -46,6 +46,7 @@ export const EventSheet = ({ event, onClose }: EventSheetProps) => {
   const calendar = useCalendarStore(state =>
     state.calendars.find(({ id }) => id === event.calendarId),
   )
+  const timeText = formatEventTime(event, regional)
   const titleVariant = event.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'
 
   return (
@@ -64,7 +65,7 @@ export const EventSheet = ({ event, onClose }: EventSheetProps) => {
                 <Icon glyph={Clock} size={18} />
               </IconTile>
             }
-            label={formatEventTime(event, regional)}
+            label={isMultiDay(event) ? timeText.replace(' – ', ' –\n') : timeText}
             detail={formatEventDetail(event, regional)}
           />
           {!!event.location && (

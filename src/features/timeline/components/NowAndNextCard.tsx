@@ -1,5 +1,5 @@
 import List from 'lucide-react-native/icons/list'
-import { ActivityIndicator, StyleSheet, View } from 'react-native'
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { ColorSwatch } from '@/components/ColorSwatch'
 import { Icon } from '@/components/Icon'
@@ -11,6 +11,8 @@ import { useColors } from '@/theme/useColors'
 import type { Period } from '@/types/time'
 import { getNowAndNext } from '../nowAndNext'
 
+const MIN_WINDOW_WIDTH_WITH_ICON = 360
+
 interface NowAndNextCardProps {
   period: Period
   rangeEvents: RangeEvents
@@ -19,6 +21,7 @@ interface NowAndNextCardProps {
 
 export const NowAndNextCard = ({ period, rangeEvents, onPress }: NowAndNextCardProps) => {
   const colors = useColors()
+  const hasRoomForIcon = useWindowDimensions().width >= MIN_WINDOW_WIDTH_WITH_ICON
   const now = useClockStore(state => state.now)
   const { caption, title, color } = getNowAndNext(period, rangeEvents, now)
   const cardProps = {
@@ -53,7 +56,7 @@ export const NowAndNextCard = ({ period, rangeEvents, onPress }: NowAndNextCardP
       {...cardProps}>
       {color && <ColorSwatch shape="bar" color={color} />}
       {text}
-      <Icon glyph={List} size={18} color="textSecondary" />
+      {hasRoomForIcon && <Icon glyph={List} size={18} color="textSecondary" />}
     </Touchable>
   )
 }

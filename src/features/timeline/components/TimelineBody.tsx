@@ -54,10 +54,10 @@ export const TimelineBody = ({
 
   return (
     <View testID="timeline-body" onLayout={handleLayout} style={styles.fill}>
-      {mode === 'day' && (
+      {drawing && mode === 'day' && (
         <AllDayRow period={period} events={events} onSelectEvents={onSelectEvents} />
       )}
-      {!drawing && <DrawPrompt mode={mode} onDraw={onDraw} />}
+      {!drawing && <DrawPrompt mode={mode} availableHeight={size?.height ?? 0} onDraw={onDraw} />}
       {scene && (
         <View
           key={`${mode}/${period.start}/${drawing?.updatedAt}`}

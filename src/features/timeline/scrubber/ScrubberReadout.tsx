@@ -4,6 +4,7 @@ import { ColorSwatch } from '@/components/ColorSwatch'
 import { TextButton } from '@/components/TextButton'
 import { useAppStores, useRegionalSettings, useTimelineStore } from '@/store/appContext'
 import { radii, spacing } from '@/theme/metrics'
+import { BAR_MAX_FONT_SCALE } from '@/theme/typography'
 import { useColors } from '@/theme/useColors'
 import type { TimelineEvent } from '@/types/calendar'
 import type { Period, TimeRange } from '@/types/time'
@@ -39,27 +40,40 @@ export const ScrubberReadout = ({ period, slot, events, isComplete }: ScrubberRe
   return (
     <View testID="scrubber-readout" style={[styles.card, cardStyle]}>
       <View style={styles.lines}>
-        <AppText variant="subtitle">{formatSlot(period, slot, regional)}</AppText>
+        <AppText maxScale={BAR_MAX_FONT_SCALE} variant="subtitle">
+          {formatSlot(period, slot, regional)}
+        </AppText>
         {events.slice(0, MAX_LISTED_EVENT_COUNT).map(event => (
           <View key={event.id} style={styles.event}>
             <ColorSwatch color={event.color} />
-            <AppText variant="footnote" numberOfLines={1} style={styles.title}>
+            <AppText
+              maxScale={BAR_MAX_FONT_SCALE}
+              variant="footnote"
+              numberOfLines={1}
+              style={styles.title}>
               {event.title}
             </AppText>
           </View>
         ))}
         {unlistedCount > 0 && (
-          <AppText variant="footnote" color="textSecondary">
+          <AppText maxScale={BAR_MAX_FONT_SCALE} variant="footnote" color="textSecondary">
             and {unlistedCount} more
           </AppText>
         )}
         {events.length === 0 && isComplete && (
-          <AppText variant="footnote" color="textSecondary">
+          <AppText maxScale={BAR_MAX_FONT_SCALE} variant="footnote" color="textSecondary">
             Free
           </AppText>
         )}
       </View>
-      {period.mode !== 'day' && <TextButton variant="segment" label="Open day" onPress={openDay} />}
+      {period.mode !== 'day' && (
+        <TextButton
+          maxScale={BAR_MAX_FONT_SCALE}
+          variant="segment"
+          label="Open day"
+          onPress={openDay}
+        />
+      )}
     </View>
   )
 }
