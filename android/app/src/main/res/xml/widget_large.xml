@@ -1,7 +1,7 @@
 <?xml version="1.0" encoding="utf-8"?>
 <!--
-    The minimum width keeps text at 9 dp. Launchers also apply the minimum height to their short
-    landscape rows, so it is 110dp: two rows, which are much taller in portrait.
+    Launchers also apply the minimum height to their short landscape rows, so more than 110dp would
+    take a third row. computeTextHeightScale keeps text at 9 dp down to that height.
 -->
 <appwidget-provider xmlns:android="http://schemas.android.com/apk/res/android"
     android:configure="app.meander.widget.WidgetConfigurationActivity"
