@@ -1,4 +1,5 @@
 import { getTimeZone, uses24HourClock } from 'react-native-localize'
+import { createRestartGate } from '@/services/createRestartGate'
 import type { SystemGateway } from '@/services/SystemGateway'
 import type { RegionalSettings, Weekday } from '@/types/time'
 import type { FakeCalendarGateway } from '../test/FakeCalendarGateway'
@@ -26,7 +27,7 @@ export const createPreviewSystem = (
   getRegionalSettings: () => ({ ...getBrowserSettings(), ...device }),
   // A browser's `Date` follows the system time zone.
   isTimeZoneStale: () => false,
-  restart: () => window.location.reload(),
+  ...createRestartGate(() => window.location.reload()),
   // react-native-web's `Modal` restores focus itself.
   moveAccessibilityFocus: () => {},
   confirm: showAlert,

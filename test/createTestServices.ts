@@ -1,5 +1,6 @@
 import { createElement } from 'react'
 import { View } from 'react-native'
+import { createRestartGate } from '@/services/createRestartGate'
 import type { DatePickerProps } from '@/services/Services'
 import type { RegionalSettings } from '@/types/time'
 import { createDefaultSeed } from './createDefaultSeed'
@@ -21,7 +22,9 @@ export const createTestServices = async (options: TestServiceOptions = {}) => {
   const seed = createDefaultSeed(options)
   const storage = new FakeStorage()
   await writeSeedToStorage(storage, seed)
+  const reloadJavaScript = jest.fn()
   return {
+    reloadJavaScript,
     calendar: new FakeCalendarGateway(seed),
     storage,
     widgets: { writeRecord: jest.fn().mockResolvedValue(undefined) },
@@ -35,7 +38,7 @@ export const createTestServices = async (options: TestServiceOptions = {}) => {
         ...options.regional,
       })),
       isTimeZoneStale: jest.fn(() => false),
-      restart: jest.fn(),
+      ...createRestartGate(reloadJavaScript),
       openSettings: jest.fn().mockResolvedValue(undefined),
       moveAccessibilityFocus: jest.fn(),
       confirm: jest.fn().mockResolvedValue(true),

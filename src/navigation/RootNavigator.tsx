@@ -16,6 +16,7 @@ import { TimelineScreen } from '@/screens/TimelineScreen'
 import { WidgetPreviewScreen } from '@/screens/WidgetPreviewScreen'
 import { useAppStores, useServices } from '@/store/appContext'
 import { startSystemSync } from '@/store/startSystemSync'
+import { useTimeZoneRestart } from '@/store/timeZoneRestart'
 import type { RootRoutes } from '@/types/navigation'
 import { TabLayout } from './TabLayout'
 import { useTimelineLinks } from './useTimelineLinks'
@@ -35,6 +36,7 @@ export const RootNavigator = () => {
 
   useEffect(() => startSystemSync(stores, services.calendar), [stores, services])
   useTimelineLinks(navigation)
+  useTimeZoneRestart()
   useWidgetSync()
 
   return (

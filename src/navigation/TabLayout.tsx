@@ -4,12 +4,10 @@ import { StyleSheet, View } from 'react-native'
 import { NoticeToast } from '@/components/NoticeToast'
 import { spacing } from '@/theme/metrics'
 import { BottomBar } from './BottomBar'
-import { useTimeZoneRestart } from './useTimeZoneRestart'
 
 /** Surrounds a tab's screen with the bottom bar and the current notice. */
 export const TabLayout = ({ children }: PropsWithChildren) => {
   const isFocused = useIsFocused()
-  useTimeZoneRestart(isFocused)
   return (
     <View style={styles.fill}>
       <View style={styles.fill}>

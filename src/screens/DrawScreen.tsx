@@ -10,6 +10,7 @@ import { toPresetStroke, type Preset } from '@/features/drawing/presets'
 import { useDrawingDraft } from '@/features/drawing/useDrawingDraft'
 import { useSelectedPeriod } from '@/features/timeline/hooks/useSelectedPeriod'
 import { useServices } from '@/store/appContext'
+import { useRestartBlock } from '@/store/timeZoneRestart'
 import type { ScreenProps } from '@/types/navigation'
 
 /** Android reserves the screen edges for Back, so the canvas starts inside them. */
@@ -21,6 +22,7 @@ export const DrawScreen = ({ navigation }: ScreenProps<'Draw'>) => {
   const [size, handleLayout] = useViewSize()
   const closeScreen = () => navigation.goBack()
   const draft = useDrawingDraft(period.mode, closeScreen)
+  useRestartBlock()
 
   const choosePreset = (preset: Preset) => {
     if (size) draft.finishStroke(toPresetStroke(preset, size), size)

@@ -15,8 +15,10 @@ export interface SystemGateway {
   getRegionalSettings(): RegionalSettings
   /** True when `Date` still uses a time zone that the device has left. */
   isTimeZoneStale(): boolean
-  /** Restarts the JavaScript runtime. Unsaved input is lost. */
-  restart(): void
+  /** Restarts the JavaScript runtime, as soon as nothing blocks it. */
+  requestRestart(): void
+  /** Postpones a restart until the returned function is called. */
+  blockRestart(): () => void
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>
   /** Moves VoiceOver or TalkBack focus to `view`, once a closing sheet has left the screen. */

@@ -110,16 +110,19 @@ describe('time', () => {
     expect(getDotFractions()).toEqual([expect.closeTo(0.125, 3)])
   })
 
-  test('a restart for a stale time zone waits until Draw is closed', async () => {
-    const { system } = await renderApp()
-    await press('Redraw')
-    system.isTimeZoneStale.mockReturnValue(true)
-    setTimeZone('America/New_York')
-    await returnToForeground()
-    expect(system.restart).not.toHaveBeenCalled()
-    await press('Cancel')
-    expect(system.restart).toHaveBeenCalledTimes(1)
-  })
+  test.each(['Redraw', 'Add event'])(
+    'a restart for a stale time zone waits until %s is closed',
+    async buttonName => {
+      const { system, reloadJavaScript } = await renderApp()
+      await press(buttonName)
+      system.isTimeZoneStale.mockReturnValue(true)
+      setTimeZone('America/New_York')
+      await returnToForeground()
+      expect(reloadJavaScript).not.toHaveBeenCalled()
+      await press('Cancel')
+      expect(reloadJavaScript).toHaveBeenCalledTimes(1)
+    },
+  )
 })
 
 describe('a widget link', () => {

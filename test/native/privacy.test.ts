@@ -19,7 +19,7 @@ describe('Android', () => {
     expect(removedPermissions).toContain('android.permission.INTERNET')
   })
 
-  test('a release requests only the calendar and boot permissions', () => {
+  test('our manifests request only the calendar and boot permissions', () => {
     const permissions = [manifest, releaseManifest]
       .flatMap(document => listAttributeValues(document, 'uses-permission', 'android:name'))
       .filter(name => !removedPermissions.includes(name))

@@ -1,4 +1,3 @@
-import { AppState } from 'react-native'
 import type { SystemGateway } from '@/services/SystemGateway'
 import widgetsModule from '@/specs/NativeMeanderWidgets'
 
@@ -10,8 +9,7 @@ export const BACKGROUND_REFRESH_TASK = 'RefreshWidgetSnapshots'
  * Native keeps a rejected headless task running until its timeout.
  *
  * With a stale time zone, periods and time labels would be those of the previous zone. The task
- * then fails without writing, and restarts the runtime so that the next attempt is correct. In the
- * foreground the app chooses the moment to restart.
+ * then fails without writing, and restarts the runtime so that the next attempt is correct.
  */
 export const runBackgroundRefresh = async (
   system: SystemGateway,
@@ -19,7 +17,7 @@ export const runBackgroundRefresh = async (
 ): Promise<void> => {
   if (system.isTimeZoneStale()) {
     widgetsModule.finishBackgroundRefresh(false)
-    if (AppState.currentState === 'background') system.restart()
+    system.requestRestart()
     return
   }
   try {

@@ -1,5 +1,6 @@
 import { AccessibilityInfo, Alert, Linking, Platform, type HostInstance } from 'react-native'
 import { getCountry, getLocales, getTimeZone, uses24HourClock } from 'react-native-localize'
+import { createRestartGate } from '@/services/createRestartGate'
 import type { Confirmation, SystemGateway } from '@/services/SystemGateway'
 import systemModule from '@/specs/NativeMeanderSystem'
 import type { RegionalSettings, Weekday } from '@/types/time'
@@ -55,7 +56,7 @@ export const createSystemGateway = (): SystemGateway => {
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
     getRegionalSettings,
     isTimeZoneStale: () => getTimeZone() !== startupTimeZone,
-    restart: () => systemModule.reloadJavaScript(),
+    ...createRestartGate(() => systemModule.reloadJavaScript()),
     openSettings: () => Linking.openSettings(),
     moveAccessibilityFocus,
     confirm: showConfirmation,

@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, type ScrollViewInstance, type TextInputInstance }
 import { Card } from '@/components/Card'
 import { SwitchRow } from '@/components/SwitchRow'
 import { useCalendarStore } from '@/store/appContext'
+import { useRestartBlock } from '@/store/timeZoneRestart'
 import { playHaptic } from '@/utils/haptics'
 import { BoundRow } from './BoundRow'
 import { CalendarRow } from './CalendarRow'
@@ -31,6 +32,7 @@ export const CreateEventForm = ({ start }: CreateEventFormProps) => {
   const scrollRef = useRef<ScrollViewInstance>(null)
   const titleRef = useRef<TextInputInstance>(null)
   useFormExit(isEdited, saveStatus)
+  useRestartBlock()
 
   const calendars = useCalendarStore(state => state.calendars)
   const selectedCalendars = useCalendarStore(state => state.selectedCalendars)

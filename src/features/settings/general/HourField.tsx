@@ -1,10 +1,10 @@
 import { I18nManager, StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
+import { IS_WHEEL_PICKER, OptionPicker } from '@/components/OptionPicker'
 import { useRegionalSettings } from '@/store/appContext'
 import { radii, spacing } from '@/theme/metrics'
 import { useColors } from '@/theme/useColors'
 import { useFontScale } from '@/theme/useFontScale'
-import { IS_WHEEL_PICKER, OptionPicker } from '../components/OptionPicker'
 import { formatHour, HOURS_PER_DAY } from './dayHoursSummary'
 
 /** Fits "12 PM" with the padding and arrow of Android's drop-down. */

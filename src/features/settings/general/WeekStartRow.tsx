@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native'
 import { FormRow } from '@/components/FormRow'
+import { IS_WHEEL_PICKER, OptionPicker } from '@/components/OptionPicker'
 import { useSettingsStore } from '@/store/appContext'
 import { useFontScale, useIsLargeText } from '@/theme/useFontScale'
 import type { Weekday } from '@/types/time'
 import { WEEKDAY_NAMES } from '@/utils/dateFormat'
-import { IS_WHEEL_PICKER, OptionPicker } from '../components/OptionPicker'
 import { WheelRow } from './WheelRow'
 
 const LABEL = 'Week starts on'
