@@ -1,4 +1,5 @@
 import { getPriorityTime } from '@/features/timeline/layout/priorityTime'
+import type { Steps } from '@/features/timeline/layout/types'
 import type { TimelineEvent } from '@/types/calendar'
 import type { Period, TimeRange } from '@/types/time'
 import {
@@ -21,7 +22,7 @@ import {
   OPEN_TO_REFRESH,
 } from './snapshotText'
 import { findSplitTime } from './splitTime'
-import type { Scene, Task, WidgetRecordInput } from './types'
+import type { Scene, WidgetRecordInput } from './types'
 
 /** Bounds the record for the widget's memory limit. Beyond it, the record expires early. */
 const MAX_SNAPSHOT_COUNT = 150
@@ -51,7 +52,7 @@ const getCandidates = (
   return events.filter(event => overlapsRange(event, event.allDay ? period.extent : period))
 }
 
-function* buildSnapshot(input: WidgetRecordInput, time: number): Task<StoredWidgetSnapshot> {
+function* buildSnapshot(input: WidgetRecordInput, time: number): Steps<StoredWidgetSnapshot> {
   const { mode, points, formatOptions } = input
   const period = getPeriodAt(mode, time, input.settings)
   const day = getDay(period, time)
@@ -89,7 +90,7 @@ function* buildSnapshot(input: WidgetRecordInput, time: number): Task<StoredWidg
   }
 }
 
-function* buildFallback({ mode, points, now, ...input }: WidgetRecordInput): Task<WidgetFallback> {
+function* buildFallback({ mode, points, now, ...input }: WidgetRecordInput): Steps<WidgetFallback> {
   const period = getPeriodAt(mode, now, input.settings)
   const scene: Scene = {
     events: [],
@@ -107,7 +108,7 @@ function* buildFallback({ mode, points, now, ...input }: WidgetRecordInput): Tas
 }
 
 /** Builds the record of one mode, with snapshots from `input.now` to `input.coverageEnd`. */
-export function* buildWidgetRecord(input: WidgetRecordInput): Task<WidgetRecord> {
+export function* buildWidgetRecord(input: WidgetRecordInput): Steps<WidgetRecord> {
   const { mode, points, now, coverageEnd } = input
   const header = { version: WIDGET_FORMAT_VERSION, mode, generatedAt: encodeInstant(now), points }
   if (points.length === 0) return { ...header, snapshots: [], fallback: null }

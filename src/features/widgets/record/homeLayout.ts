@@ -1,10 +1,11 @@
+import type { Steps } from '@/features/timeline/layout/types'
 import type { TimelineEvent } from '@/types/calendar'
 import type { Rect, Size } from '@/types/geometry'
 import type { WidgetLayout, WidgetText } from '@/types/widget'
 import { WIDGET_DIMENSIONS, type HomeWidgetSize } from '../widgetSizes'
 import { layOutHeaderRow } from './headerRow'
 import { FONT_SIZES, layOutLine } from './layOutLine'
-import type { Scene, Task } from './types'
+import type { Scene } from './types'
 
 /** Keeps the header and the note clear of the widget's rounded corners. */
 const TEXT_INSET = 14
@@ -36,7 +37,7 @@ const getUnlabelledFocusEvents = (scene: Scene, layout: WidgetLayout): TimelineE
   )
 
 /** A focus event that has no room for a label beside the line is named in the header row. */
-export function* layOutHomeWidget(scene: Scene, size: HomeWidgetSize): Task<WidgetLayout> {
+export function* layOutHomeWidget(scene: Scene, size: HomeWidgetSize): Steps<WidgetLayout> {
   const { width, height } = WIDGET_DIMENSIONS[size]
   const inset = LINE_INSETS[size]
   const lineRect = { x: inset, y: inset, width: width - 2 * inset, height: height - 2 * inset }

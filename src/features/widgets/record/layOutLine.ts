@@ -1,10 +1,10 @@
-import { computeTimelineLayout } from '@/features/timeline/layout/computeTimelineLayout'
-import type { LayoutStyle } from '@/features/timeline/layout/types'
+import { computeTimelineLayoutInSteps } from '@/features/timeline/layout/computeTimelineLayout'
+import type { LayoutStyle, Steps } from '@/features/timeline/layout/types'
 import { textStyles } from '@/theme/typography'
 import type { Rect } from '@/types/geometry'
 import type { WidgetLayout, WidgetSize } from '@/types/widget'
 import { encodeLayout } from './encodeLayout'
-import type { Scene, Task } from './types'
+import type { Scene } from './types'
 
 /** The size of event names and of the header. */
 export const FONT_SIZES: Record<WidgetSize, number> = {
@@ -61,9 +61,9 @@ export function* layOutLine(
   size: WidgetSize,
   rect: Rect,
   reservedRects: Rect[] = [],
-): Task<WidgetLayout> {
+): Steps<WidgetLayout> {
   yield
-  const layout = computeTimelineLayout({
+  const layout = yield* computeTimelineLayoutInSteps({
     points: scene.points,
     fit: 'bounds',
     period: scene.period,

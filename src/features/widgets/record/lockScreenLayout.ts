@@ -1,10 +1,11 @@
+import type { Steps } from '@/features/timeline/layout/types'
 import type { WidgetEvent, WidgetLayout, WidgetListRow, WidgetText } from '@/types/widget'
 import { UPCOMING_EVENT_COUNT, WIDGET_DIMENSIONS } from '../widgetSizes'
 import { encodeRect } from './encoding'
 import { layOutLine } from './layOutLine'
 import { OPEN_TO_ALLOW_ACCESS } from './snapshotText'
 import { measureTimeWidth } from './textWidth'
-import type { Scene, Task } from './types'
+import type { Scene } from './types'
 
 const { width: WIDTH, height: HEIGHT } = WIDGET_DIMENSIONS.lockScreen
 const LINE_RECT = { x: 0, y: 2, width: 48, height: HEIGHT - 4 }
@@ -52,7 +53,7 @@ const layOutEmptyTexts = (scene: Scene, fontSize: number): WidgetText[] => {
 export function* layOutLockScreenWidget(
   scene: Scene,
   events: readonly WidgetEvent[],
-): Task<WidgetLayout> {
+): Steps<WidgetLayout> {
   const layout = yield* layOutLine(scene, 'lockScreen', LINE_RECT)
   return {
     ...layout,

@@ -1,9 +1,10 @@
 import { labelHighlights } from '@/features/timeline/layout/labels/highlights'
+import type { Steps } from '@/features/timeline/layout/types'
 import type { TimelineEvent } from '@/types/calendar'
 import type { Period } from '@/types/time'
 import { MAX_WIDGET_EVENT_COUNT } from '@/types/widget'
 import { UPCOMING_EVENT_COUNT } from '../widgetSizes'
-import type { EventSelection, Task } from './types'
+import type { EventSelection } from './types'
 
 /** Events that fill whole days keep at most this many slots from the other unfinished events. */
 const RESERVED_BACKGROUND_EVENT_COUNT = 2
@@ -78,7 +79,7 @@ export function* selectPeriodEvents(
   period: Period,
   dayStart: number,
   time: number,
-): Task<EventSelection> {
+): Steps<EventSelection> {
   const isBackground = (event: TimelineEvent) => event.start < dayStart
   if (period.mode === 'week' || candidates.length <= MAX_WIDGET_EVENT_COUNT) {
     return selectByPriority(candidates, time, [], isBackground)

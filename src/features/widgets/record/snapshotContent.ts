@@ -1,3 +1,4 @@
+import type { Steps } from '@/features/timeline/layout/types'
 import { darkColors, lightColors } from '@/theme/colors'
 import { getVisibleColor } from '@/theme/contrast'
 import type { TimelineEvent } from '@/types/calendar'
@@ -6,7 +7,7 @@ import { encodeInstant, encodeTitle } from './encoding'
 import { layOutHomeWidget } from './homeLayout'
 import { layOutLockScreenWidget } from './lockScreenLayout'
 import { formatSpokenTime, formatSummary, formatTimeText } from './snapshotText'
-import type { Scene, Task } from './types'
+import type { Scene } from './types'
 
 export type SnapshotContent = Pick<
   StoredWidgetSnapshot,
@@ -35,7 +36,7 @@ const getListOrder = ({ events, day, period }: Scene): number[] => {
   return [...indexes.filter(index => !isListedLast(index)), ...indexes.filter(isListedLast)]
 }
 
-export function* buildLayouts(scene: Scene, events: readonly WidgetEvent[]): Task<WidgetLayouts> {
+export function* buildLayouts(scene: Scene, events: readonly WidgetEvent[]): Steps<WidgetLayouts> {
   return {
     small: yield* layOutHomeWidget(scene, 'small'),
     medium: yield* layOutHomeWidget(scene, 'medium'),
@@ -44,7 +45,7 @@ export function* buildLayouts(scene: Scene, events: readonly WidgetEvent[]): Tas
   }
 }
 
-export function* buildSnapshotContent(scene: Scene): Task<SnapshotContent> {
+export function* buildSnapshotContent(scene: Scene): Steps<SnapshotContent> {
   const events = scene.events.map(event => encodeEvent(event, scene))
   const layouts = yield* buildLayouts(scene, events)
   return { summary: formatSummary(scene), events, listOrder: getListOrder(scene), layouts }

@@ -42,6 +42,3 @@ export interface Scene extends EventSelection {
   /** Explains why no event is shown. */
   note: string | null
 }
-
-/** A computation that yields wherever the event loop may run. */
-export type Task<Result> = Generator<void, Result, void>

@@ -1,9 +1,10 @@
+import type { Steps } from '@/features/timeline/layout/types'
 import type { WidgetBridge } from '@/services/WidgetBridge'
 import { MODES, type Mode } from '@/types/mode'
 import type { WidgetRecord } from '@/types/widget'
 import { getPeriodAt } from '@/utils/period'
 import { buildWidgetRecord } from '../record/buildWidgetRecord'
-import type { Task, WidgetRecordInput } from '../record/types'
+import type { WidgetRecordInput } from '../record/types'
 import type { TimeSlicer } from './timeSlicer'
 
 export type RecordInputs = Omit<WidgetRecordInput, 'mode' | 'points'> & {
@@ -17,7 +18,7 @@ export type WriteRecords = (inputs: RecordInputs, slicer: TimeSlicer) => Promise
 const FINGERPRINT_STEP_EVENT_COUNT = 250
 
 /** `now` is left out: a record stays correct as time passes, until `coverageEnd` moves. */
-function* createFingerprint(input: WidgetRecordInput, timeZone: string): Task<string> {
+function* createFingerprint(input: WidgetRecordInput, timeZone: string): Steps<string> {
   const { points, events } = input
   if (points.length === 0) return ''
   let fingerprint = JSON.stringify({ ...input, timeZone, now: null, events: null })

@@ -1,15 +1,15 @@
-import type { Task } from '../record/types'
+import type { Steps } from '@/features/timeline/layout/types'
 
 /** React Native provides this global, but its type definitions omit it. */
 declare const performance: { now: () => number }
 
-/** A slice ends with the step that exceeds this. The longest step is one layout of a few ms. */
+/** A slice ends with the step that exceeds this. The longest step is one attempt at labelling. */
 const SLICE_BUDGET_MS = 1
 
 export interface TimeSlicer {
   /** Pauses if the slice's budget is used up. Rejects once the update is superseded. */
   checkpoint: () => Promise<void>
-  runTask: <Result>(task: Task<Result>) => Promise<Result>
+  runTask: <Result>(task: Steps<Result>) => Promise<Result>
 }
 
 export const waitForTimer = (): Promise<void> => new Promise(resolve => setTimeout(resolve, 0))
@@ -29,7 +29,7 @@ export const createTimeSlicer = (
     if (isSuperseded()) throw new Error('A newer widget update has superseded this one')
   }
 
-  const runTask = async <Result>(task: Task<Result>): Promise<Result> => {
+  const runTask = async <Result>(task: Steps<Result>): Promise<Result> => {
     for (;;) {
       await checkpoint()
       const step = task.next()
