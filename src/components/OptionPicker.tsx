@@ -38,7 +38,10 @@ export const OptionPicker = <Value extends number>({
 
   return (
     <Picker
-      accessibilityLabel={label}
+      // On Android the label replaces the spoken value, so it has to include it.
+      accessibilityLabel={
+        Platform.OS === 'android' ? `${label}, ${formatValue(selectedValue)}` : label
+      }
       mode="dropdown"
       selectedValue={selectedValue}
       onValueChange={(_value, index) => onChange(values[index])}

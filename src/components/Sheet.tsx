@@ -1,13 +1,6 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
-} from '@gorhom/bottom-sheet'
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
 import {
-  createContext,
   useCallback,
-  useContext,
   useEffect,
   useEffectEvent,
   useState,
@@ -20,47 +13,17 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { Easing } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useServices } from '@/store/appContext'
-import { MAX_CONTENT_WIDTH, radii, spacing } from '@/theme/metrics'
-import { ENTRY_SPRING, EXIT_DURATION_MS } from '@/theme/motion'
-import { useColors } from '@/theme/useColors'
+import { MAX_CONTENT_WIDTH, spacing } from '@/theme/metrics'
+import { CLAMPED_ENTRY_SPRING, EXIT_DURATION_MS } from '@/theme/motion'
 import { CardColorContext } from './Card'
 import { focusOrigin } from './focusOrigin'
+import { Backdrop, Background, Handle } from './SheetChrome'
+import { CloseSheetContext } from './useCloseSheet'
 
 const EXIT_ANIMATION = { duration: EXIT_DURATION_MS, easing: Easing.out(Easing.cubic) }
 
 /** Leaves horizontal swipes to the content. */
 const VERTICAL_DRAG_THRESHOLD: [number, number] = [-12, 12]
-
-const CloseSheetContext = createContext(() => {})
-
-/** Returns a function that slides the enclosing sheet away and then calls its `onClose`. */
-export const useCloseSheet = (): (() => void) => useContext(CloseSheetContext)
-
-const Backdrop = (props: BottomSheetBackdropProps) => (
-  <BottomSheetBackdrop
-    {...props}
-    appearsOnIndex={0}
-    disappearsOnIndex={-1}
-    opacity={0.4}
-    onPress={useCloseSheet()}
-    accessibilityLabel="Close"
-    accessibilityHint="Closes the sheet"
-  />
-)
-
-const Background = ({ style }: BottomSheetBackgroundProps) => {
-  const colors = useColors()
-  return <View style={[style, styles.background, { backgroundColor: colors.sheetBackground }]} />
-}
-
-const Handle = () => {
-  const colors = useColors()
-  return (
-    <View style={styles.handle}>
-      <View style={[styles.handleIndicator, { backgroundColor: colors.separator }]} />
-    </View>
-  )
-}
 
 const useFocusReturn = () => {
   const { system } = useServices()
@@ -114,14 +77,17 @@ export const Sheet = ({
       navigationBarTranslucent
       aria-label={accessibilityLabel}
       onRequestClose={closeSheet}>
-      <GestureHandlerRootView style={styles.root} onAccessibilityEscape={closeSheet}>
+      <GestureHandlerRootView
+        collapsable={false}
+        style={styles.root}
+        onAccessibilityEscape={closeSheet}>
         <CloseSheetContext value={closeSheet}>
           <BottomSheet
             ref={sheetRef}
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
-            animationConfigs={ENTRY_SPRING}
+            animationConfigs={CLAMPED_ENTRY_SPRING}
             backdropComponent={Backdrop}
             backgroundComponent={Background}
             handleComponent={Handle}
@@ -155,8 +121,5 @@ export const SheetContent = ({ children }: PropsWithChildren) => {
 
 const styles = StyleSheet.create({
   root: { flex: 1 },
-  background: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
-  handle: { alignItems: 'center', paddingVertical: spacing.sm },
-  handleIndicator: { width: 36, height: 5, borderRadius: radii.pill },
   content: { gap: spacing.md, paddingHorizontal: spacing.md },
 })

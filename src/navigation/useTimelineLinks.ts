@@ -5,6 +5,9 @@ import { useAppStores } from '@/store/appContext'
 import type { RootRoutes } from '@/types/navigation'
 import { isAppLink, parseLinkMode } from './timelineLink'
 
+/** The system keeps reporting the launch link, but a remount after an error must not reopen it. */
+const storesWithLaunchLink = new WeakSet<object>()
+
 /** Opens the Timeline on the current period for the launch link and each later link. */
 export const useTimelineLinks = (
   navigation: NavigationContainerRefWithCurrent<RootRoutes>,
@@ -19,7 +22,8 @@ export const useTimelineLinks = (
         navigation.dispatch(StackActions.popTo('Timeline', { linkOpenedAt: Date.now() }))
       }
     }
-    Linking.getInitialURL().then(openLink)
+    if (!storesWithLaunchLink.has(timeline)) Linking.getInitialURL().then(openLink)
+    storesWithLaunchLink.add(timeline)
     const subscription = Linking.addEventListener('url', ({ url }) => openLink(url))
     return () => subscription.remove()
   }, [navigation, settings, timeline])

@@ -11,12 +11,12 @@ const sampleMovingLine = async (page: Page, control) => {
   const sizes = []
   for (let count = 0; count < 24; count++) {
     await page.clock.runFor(50)
-    sizes.push(
-      await page.getByTestId('moving-line').evaluate((path: SVGPathElement) => ({
-        height: path.getBBox().height,
-        length: path.getTotalLength(),
-      })),
-    )
+    const movingLines = await page
+      .getByTestId('moving-line')
+      .evaluateAll((paths: SVGPathElement[]) =>
+        paths.map(path => ({ height: path.getBBox().height, length: path.getTotalLength() })),
+      )
+    sizes.push(...movingLines)
   }
   return sizes
 }

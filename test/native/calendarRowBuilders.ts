@@ -28,7 +28,6 @@ export const buildEventRow = (
   endDate: null,
   status: null,
   selfAttendeeStatus: null,
-  isDeleted: false,
   ...overrides,
 })
 

@@ -5,11 +5,13 @@ let mockDevice
 
 jest.mock('react-native-localize', () => ({
   getTimeZone: () => mockDevice.timeZone,
-  uses24HourClock: () => mockDevice.uses24HourClock,
   getLocales: () => [{ languageCode: mockDevice.language }],
   getCountry: () => mockDevice.country,
 }))
-jest.mock('@/specs/NativeMeanderSystem', () => ({ getFirstWeekday: () => mockDevice.firstWeekday }))
+jest.mock('@/specs/NativeMeanderSystem', () => ({
+  getFirstWeekday: () => mockDevice.firstWeekday,
+  uses24HourClock: () => mockDevice.uses24HourClock,
+}))
 
 beforeEach(() => {
   mockDevice = {

@@ -1,5 +1,5 @@
 import { AccessibilityInfo, Alert, Linking, Platform, type HostInstance } from 'react-native'
-import { getCountry, getLocales, getTimeZone, uses24HourClock } from 'react-native-localize'
+import { getCountry, getLocales, getTimeZone } from 'react-native-localize'
 import { createRestartGate } from '@/services/createRestartGate'
 import type { Confirmation, SystemGateway } from '@/services/SystemGateway'
 import systemModule from '@/specs/NativeMeanderSystem'
@@ -24,7 +24,7 @@ const isMonthFirstLocale = (locale: string): boolean => {
 /** react-native-localize caches nothing: each call reads the current system setting. */
 const getRegionalSettings = (): RegionalSettings => ({
   timeZone: getTimeZone(),
-  uses24HourClock: uses24HourClock(),
+  uses24HourClock: systemModule.uses24HourClock(),
   // On iOS the region is a setting of its own, and may differ from that of the language.
   isMonthFirst: isMonthFirstLocale(`${getLocales()[0].languageCode}-${getCountry()}`),
   firstWeekday: (systemModule.getFirstWeekday() - 1) as Weekday,

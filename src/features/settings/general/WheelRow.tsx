@@ -2,7 +2,8 @@ import { useState, type PropsWithChildren } from 'react'
 import { Card } from '@/components/Card'
 import { FormRow } from '@/components/FormRow'
 import { HeaderAction } from '@/components/ScreenHeader'
-import { Sheet, SheetContent, useCloseSheet } from '@/components/Sheet'
+import { Sheet, SheetContent } from '@/components/Sheet'
+import { useCloseSheet } from '@/components/useCloseSheet'
 import { SheetHeader } from '../components/SheetHeader'
 
 const DoneAction = () => <HeaderAction label="Done" isPrimary onPress={useCloseSheet()} />

@@ -7,7 +7,7 @@ interface CanvasLayerProps extends PropsWithChildren {
   size: Size
 }
 
-/** An SVG that covers the canvas and receives no touches. */
+/** An SVG that covers the canvas and receives no touches. Each one costs a bitmap on Android. */
 export const CanvasLayer = ({ size, children }: CanvasLayerProps) => (
   <Svg width={size.width} height={size.height} style={styles.layer}>
     {children}

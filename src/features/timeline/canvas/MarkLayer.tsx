@@ -5,7 +5,6 @@ import { useColors } from '@/theme/useColors'
 import { toSvgPath } from '@/utils/polyline'
 import { getLineEnds } from '../layout/lineEnds'
 import type { TimelineLayout } from '../layout/types'
-import { CanvasLayer } from './CanvasLayer'
 import { buildMarkPaths, toSegmentPath, type MarkPath } from './markPaths'
 
 interface MarkLayerProps {
@@ -14,7 +13,7 @@ interface MarkLayerProps {
   finishedTime: number
 }
 
-/** Leader lines, tails, the arrowhead, bars and dots. */
+/** The SVG paths of leader lines, tails, the arrowhead, bars and dots. */
 export const MarkLayer = memo(({ layout, finishedTime }: MarkLayerProps) => {
   const { background, separator, lineElapsed, lineRemaining } = useColors()
   const { tails, bars, outlines, dots } = buildMarkPaths(layout, finishedTime, background)
@@ -26,7 +25,7 @@ export const MarkLayer = memo(({ layout, finishedTime }: MarkLayerProps) => {
   }
 
   return (
-    <CanvasLayer size={layout.viewport}>
+    <>
       <StrokePath
         d={toSegmentPath(layout.labels.flatMap(label => label.leader ?? []))}
         stroke={separator}
@@ -49,6 +48,6 @@ export const MarkLayer = memo(({ layout, finishedTime }: MarkLayerProps) => {
       {dots.map(dot => (
         <StrokePath key={dot.key} {...getStroke(dot)} />
       ))}
-    </CanvasLayer>
+    </>
   )
 })

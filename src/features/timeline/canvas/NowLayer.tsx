@@ -3,43 +3,38 @@ import { AppText } from '@/components/AppText'
 import { StrokePath } from '@/components/StrokePath'
 import { radii } from '@/theme/metrics'
 import { useColors } from '@/theme/useColors'
-import type { Size } from '@/types/geometry'
-import type { NowMarker } from '../layout/types'
-import { CanvasLayer } from './CanvasLayer'
+import type { Rect } from '@/types/geometry'
+import type { Segment } from '../layout/types'
 import { toSegmentPath } from './markPaths'
 import { toRectStyle } from './rectStyle'
 
 const TICK_WIDTH = 3
 const HALO_WIDTH = 6
 
-interface NowLayerProps {
-  size: Size
-  marker: NowMarker
+export const NowTick = ({ tick }: { tick: Segment }) => {
+  const colors = useColors()
+  const path = toSegmentPath([tick])
+  return (
+    <>
+      <StrokePath d={path} stroke={colors.background} strokeWidth={HALO_WIDTH} />
+      <StrokePath testID="now-tick" d={path} stroke={colors.nowTick} strokeWidth={TICK_WIDTH} />
+    </>
+  )
+}
+
+interface NowBadgeProps {
+  rect: Rect
   timeText: string
 }
 
-export const NowLayer = ({ size, marker: { tick, badgeRect }, timeText }: NowLayerProps) => {
+export const NowBadge = ({ rect, timeText }: NowBadgeProps) => {
   const colors = useColors()
-  const tickPath = toSegmentPath([tick])
   return (
-    <>
-      <CanvasLayer size={size}>
-        <StrokePath d={tickPath} stroke={colors.background} strokeWidth={HALO_WIDTH} />
-        <StrokePath
-          testID="now-tick"
-          d={tickPath}
-          stroke={colors.nowTick}
-          strokeWidth={TICK_WIDTH}
-        />
-      </CanvasLayer>
-      {badgeRect && (
-        <View style={[toRectStyle(badgeRect), styles.badge, { backgroundColor: colors.nowFill }]}>
-          <AppText variant="captionStrong" color="nowText" numberOfLines={1} isCentered>
-            {timeText}
-          </AppText>
-        </View>
-      )}
-    </>
+    <View style={[toRectStyle(rect), styles.badge, { backgroundColor: colors.nowFill }]}>
+      <AppText variant="captionStrong" color="nowText" numberOfLines={1} isCentered>
+        {timeText}
+      </AppText>
+    </View>
   )
 }
 

@@ -7,12 +7,13 @@ import { formatTime } from '@/utils/dateFormat'
 import { containsTime, getFraction } from '@/utils/timeRange'
 import type { TimelineScene } from '../hooks/useTimelineScene'
 import { placeNowMarker } from '../layout/nowMarker'
+import { CanvasLayer } from './CanvasLayer'
 import { LabelLayer } from './LabelLayer'
 import { LineLayer } from './LineLayer'
 import { MarkLayer } from './MarkLayer'
 import { MovingLine } from './MovingLine'
-import { NowLayer } from './NowLayer'
-import { ScaleLayer } from './ScaleLayer'
+import { NowBadge, NowTick } from './NowLayer'
+import { ScaleLabels, ScaleTicks } from './ScaleLayer'
 import { FADE, type Transition } from './transition'
 import { useTransitionProgress } from './useTransitionProgress'
 
@@ -35,7 +36,7 @@ export const TimelineCanvas = ({
   const regional = useRegionalSettings()
   const isMotionReduced = useReducedMotion()
   const [transition] = useState(isMotionReduced ? FADE : requestedTransition)
-  const progress = useTransitionProgress(transition.kind)
+  const { progress, isLineMoving } = useTransitionProgress(transition.kind)
   const isFade = transition.kind === 'fade'
 
   const lineStyle = useAnimatedStyle(() => ({
@@ -54,10 +55,11 @@ export const TimelineCanvas = ({
   const nowMarker = containsTime(period, now)
     ? placeNowMarker(layout, elapsedFraction, timeText)
     : null
+  const scaleMarks = nowMarker?.visibleScaleMarks ?? layout.scaleMarks
 
   return (
     <UnmirroredView aria-hidden style={styles.canvas}>
-      {!isFade && (
+      {isLineMoving && (
         <Animated.View style={[StyleSheet.absoluteFill, movingLineStyle]}>
           <MovingLine layout={layout} transition={transition} progress={progress} />
         </Animated.View>
@@ -66,13 +68,14 @@ export const TimelineCanvas = ({
         <LineLayer layout={layout} elapsedFraction={elapsedFraction} />
       </Animated.View>
       <Animated.View style={[StyleSheet.absoluteFill, markStyle]}>
-        <ScaleLayer
-          size={layout.viewport}
-          marks={nowMarker?.visibleScaleMarks ?? layout.scaleMarks}
-        />
-        <MarkLayer layout={layout} finishedTime={finishedTime} />
+        <CanvasLayer size={layout.viewport}>
+          <ScaleTicks marks={scaleMarks} />
+          <MarkLayer layout={layout} finishedTime={finishedTime} />
+          {nowMarker && <NowTick tick={nowMarker.tick} />}
+        </CanvasLayer>
+        <ScaleLabels marks={scaleMarks} />
         <LabelLayer layout={layout} finishedTime={finishedTime} />
-        {nowMarker && <NowLayer size={layout.viewport} marker={nowMarker} timeText={timeText} />}
+        {nowMarker?.badgeRect && <NowBadge rect={nowMarker.badgeRect} timeText={timeText} />}
       </Animated.View>
     </UnmirroredView>
   )

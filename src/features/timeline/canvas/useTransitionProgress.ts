@@ -1,4 +1,4 @@
-import { useEffect } from 'react'
+import { useEffect, useState } from 'react'
 import {
   Easing,
   ReduceMotion,
@@ -7,21 +7,34 @@ import {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated'
-import { ENTRY_SPRING, REPOSITION_DURATION_MS } from '@/theme/motion'
+import { scheduleOnRN } from 'react-native-worklets'
+import { CLAMPED_ENTRY_SPRING, REPOSITION_DURATION_MS } from '@/theme/motion'
 import type { Transition } from './transition'
 
-const DRAW_DURATION_MS = 1100
+// The fade is what reduced motion substitutes for the other transitions, so it always runs.
+const FADE_TIMING = { duration: REPOSITION_DURATION_MS, reduceMotion: ReduceMotion.Never }
+const DRAW_TIMING = { duration: 1100, easing: Easing.inOut(Easing.quad) }
 
-const ANIMATIONS = {
-  // The fade is what reduced motion substitutes for the other two, so it always runs.
-  fade: () => withTiming(1, { duration: REPOSITION_DURATION_MS, reduceMotion: ReduceMotion.Never }),
-  morph: () => withSpring(1, { ...ENTRY_SPRING, overshootClamping: true }),
-  draw: () => withTiming(1, { duration: DRAW_DURATION_MS, easing: Easing.inOut(Easing.quad) }),
+interface TransitionProgress {
+  /** Runs from 0 to 1 once, after mounting. */
+  progress: SharedValue<number>
+  isLineMoving: boolean
 }
 
-/** Runs from 0 to 1 once, after mounting. */
-export const useTransitionProgress = (kind: Transition['kind']): SharedValue<number> => {
+export const useTransitionProgress = (kind: Transition['kind']): TransitionProgress => {
   const progress = useSharedValue(0)
-  useEffect(() => progress.set(ANIMATIONS[kind]()), [progress, kind])
-  return progress
+  const [isLineMoving, setIsLineMoving] = useState(kind !== 'fade')
+
+  useEffect(() => {
+    const stopLine = () => setIsLineMoving(false)
+    const handleEnd = () => {
+      'worklet'
+      scheduleOnRN(stopLine)
+    }
+    if (kind === 'fade') progress.set(withTiming(1, FADE_TIMING))
+    else if (kind === 'morph') progress.set(withSpring(1, CLAMPED_ENTRY_SPRING, handleEnd))
+    else progress.set(withTiming(1, DRAW_TIMING, handleEnd))
+  }, [progress, kind])
+
+  return { progress, isLineMoving }
 }

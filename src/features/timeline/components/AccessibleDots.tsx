@@ -1,5 +1,5 @@
 import { memo } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { Touchable } from '@/components/Touchable'
 import { UnmirroredView } from '@/components/UnmirroredView'
 import { useRegionalSettings } from '@/store/appContext'
@@ -7,8 +7,9 @@ import type { TimelineEvent } from '@/types/calendar'
 import { describeEvent } from '@/utils/eventText'
 import { toRectStyle } from '../canvas/rectStyle'
 import type { TimelineLayout } from '../layout/types'
+import { EventStepper } from './EventStepper'
 
-/** In a fuller period, screen readers use the event list. */
+/** In a fuller period, screen readers use the stepper or the event list. */
 const MAX_DOT_COUNT = 60
 
 interface AccessibleDotsProps {
@@ -17,13 +18,17 @@ interface AccessibleDotsProps {
   onSelectEvents: (events: readonly TimelineEvent[]) => void
 }
 
-/** What a screen reader finds on the canvas: a summary, then each dot in time order. */
+/** What a screen reader finds on the canvas: the stepper, and a button on each dot. */
 export const AccessibleDots = memo(({ layout, summary, onSelectEvents }: AccessibleDotsProps) => {
   const regional = useRegionalSettings()
   const dots = layout.events.length <= MAX_DOT_COUNT ? layout.events : []
   return (
     <UnmirroredView style={StyleSheet.absoluteFill}>
-      <View accessible role="img" aria-label={summary} style={StyleSheet.absoluteFill} />
+      <EventStepper
+        summary={summary}
+        placedEvents={layout.events}
+        onSelectEvents={onSelectEvents}
+      />
       {dots.map(({ event, x, y, radius }) => (
         <Touchable
           key={event.id}

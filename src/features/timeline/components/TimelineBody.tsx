@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useAnnouncement } from '@/components/useAnnouncement'
@@ -33,7 +34,8 @@ export const TimelineBody = ({
   const summary = useClockStore(({ now, regional }) =>
     describePeriod(period, rangeEvents, now, regional),
   )
-  useAnnouncement(status === 'loading' ? null : summary)
+  const isFocused = useIsFocused()
+  useAnnouncement(isFocused && status !== 'loading' ? summary : null)
 
   // The all-day row is inside the measured view, so that a mode change needs no second layout.
   const [size, handleLayout] = useViewSize()

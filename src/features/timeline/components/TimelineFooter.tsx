@@ -20,6 +20,7 @@ interface TimelineFooterProps extends PropsWithChildren {
 export const TimelineFooter = ({ onRedraw, onAddEvent, children }: TimelineFooterProps) => {
   const colors = useColors()
   const isLargeText = useIsLargeText()
+  const buttonStyle = [styles.button, isLargeText && styles.stackedButton]
   return (
     <View style={styles.footer}>
       {children}
@@ -28,7 +29,7 @@ export const TimelineFooter = ({ onRedraw, onAddEvent, children }: TimelineFoote
           <Touchable
             aria-label="Redraw"
             onPress={onRedraw}
-            style={[styles.button, { backgroundColor: colors.controlFill }]}>
+            style={[buttonStyle, { backgroundColor: colors.controlFill }]}>
             <Icon glyph={PencilLine} />
             {!isLargeText && (
               <AppText variant="captionStrong" maxScale={BAR_MAX_FONT_SCALE}>
@@ -40,7 +41,7 @@ export const TimelineFooter = ({ onRedraw, onAddEvent, children }: TimelineFoote
         <Touchable
           aria-label="Add event"
           onPress={onAddEvent}
-          style={[styles.button, { backgroundColor: colors.accent }]}>
+          style={[buttonStyle, { backgroundColor: colors.accent }]}>
           <Icon glyph={Plus} size={26} color="accentText" />
         </Touchable>
       </View>
@@ -61,8 +62,8 @@ const styles = StyleSheet.create({
   },
   buttonRow: { flexDirection: 'row', gap: spacing.sm },
   buttonColumn: { height: 2 * MIN_TOUCH_SIZE + spacing.xs, gap: spacing.xs },
+  stackedButton: { flex: 1 },
   button: {
-    flexGrow: 1,
     minWidth: 56,
     alignItems: 'center',
     justifyContent: 'center',

@@ -21,7 +21,6 @@ const isWellFormed = (row: EventRow): boolean =>
   Number.isFinite(row.endTime)
 
 const isHidden = (row: EventRow, conventions: PlatformConventions): boolean =>
-  row.isDeleted ||
   row.status === conventions.cancelledStatus ||
   row.selfAttendeeStatus === conventions.declinedStatus
 
@@ -41,7 +40,7 @@ const getBounds = (row: EventRow, conventions: PlatformConventions): TimeRange =
 }
 
 /**
- * Converts the rows that overlap `range`, and skips malformed, deleted, cancelled and declined ones.
+ * Converts the rows that overlap `range`, and skips malformed, cancelled and declined ones.
  * All-day rows are compared by date, so no row needs a time zone lookup.
  */
 export const toEventRefs = (
