@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native'
-import { AccessibilityInfo } from 'react-native'
+import { AccessibilityInfo, Modal } from 'react-native'
 import { EXIT_DURATION_MS } from '@/theme/motion'
 import { createEvent } from '../builders'
 import { advanceTime, getDotTitles, press, renderApp } from '../renderApp'
@@ -195,10 +195,10 @@ describe('screen readers', () => {
     })
   })
 
-  test('get focus back when a sheet closes', async () => {
+  test('get focus back when the back button closes a sheet', async () => {
     const { system } = await renderApp({ events: [createEvent('Call', '15:00', '15:30')] })
     await press(/^Call,/)
-    await press('Close')
+    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose')
     await advanceTime(EXIT_DURATION_MS)
     expect(system.moveAccessibilityFocus.mock.calls[0][0].props.testID).toBe('event-dot')
   })
