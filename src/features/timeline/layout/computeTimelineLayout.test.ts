@@ -200,6 +200,25 @@ describe('labels', () => {
     expect(computeTimelineLayout({ ...input, events }).labels).toHaveLength(2)
   })
 
+  it('take a leader before a title is cut', () => {
+    const input = createLayoutInput('circle', 'day', 0, 1)
+    // The dot is at the right edge of the circle, where only the inside has room for the title.
+    const events = [
+      createDayEvent(10, 12),
+      createDayEvent(10.75, 12, { title: 'Medication round' }),
+    ]
+    expect(
+      computeTimelineLayout({ ...input, events }).labels.map(label => label.isTruncated),
+    ).toEqual([false, false])
+  })
+
+  it('are fewer in a month at a larger text size', () => {
+    const input = createLayoutInput('sCurve', 'month', 180, 1)
+    expect(
+      computeTimelineLayout({ ...input, style: getAppLayoutStyle(2) }).labels.length,
+    ).toBeLessThanOrEqual(8)
+  })
+
   it('are left out when the style has none', () => {
     const style = { ...getAppLayoutStyle(1), showsLabels: false }
     expect(layOutDay([createDayEvent(9, 10)], { style }).labels).toEqual([])

@@ -3,18 +3,18 @@ import { isOnLine } from './dots/tails'
 import { crossesRect } from './geometry/rects'
 import type { Track } from './geometry/track'
 import { placeAllLabels } from './labels/allLabels'
-import { isLongPeriod, labelHighlights, MAX_LABEL_COUNTS } from './labels/highlights'
+import { isLongPeriod, labelHighlights } from './labels/highlights'
+import { getLabelLimit } from './labels/labelLimit'
 import { LabelPlacer } from './labels/LabelPlacer'
 import { reserveNowMarker } from './nowMarkerRoom'
 import { addDot, addLine, createObstacles, type Obstacles } from './obstacles'
 import { placeScaleMarks } from './scale/scaleMarks'
 import type { LayoutContent, PlacedEvent, PlacedLabel, Steps, TimelineLayoutInput } from './types'
 
-const HIGHLIGHT_OPTIONS = {
-  maxWidthInEms: 10,
-  reachInEms: 8,
-  sideCost: 4,
-}
+/** Up to this count, a month or a year names every event that it can. */
+const MAX_FULLY_NAMED_COUNT = 16
+
+const HIGHLIGHT_OPTIONS = { maxWidthInEms: 12, reachInEms: 6, sideCost: 4 }
 
 /** A dot beside the line prefers its own side; the dots on the line alternate. */
 const alternateLabelSides = (track: Track, dots: readonly PlacedEvent[]): void =>
@@ -30,15 +30,13 @@ function* placeLabels(
   obstacles: Obstacles,
   dots: readonly PlacedEvent[],
 ): Steps<PlacedLabel[]> {
-  const { period, priorityTime } = input
-  if (!isLongPeriod(period) || dots.length <= MAX_LABEL_COUNTS[period.mode]) {
+  if (!isLongPeriod(input.period) || dots.length <= MAX_FULLY_NAMED_COUNT) {
     return yield* placeAllLabels(input, track, obstacles, dots)
   }
   const placer = new LabelPlacer(input, track, obstacles, dots)
   const events = dots.map(dot => dot.event)
-  labelHighlights(events, period, priorityTime, index =>
-    placer.placeLabel(dots[index], HIGHLIGHT_OPTIONS),
-  )
+  const placeLabel = (index: number) => placer.placeLabel(dots[index], HIGHLIGHT_OPTIONS)
+  labelHighlights(events, input.period, input.priorityTime, placeLabel, getLabelLimit(input))
   return placer.finishLabels()
 }
 

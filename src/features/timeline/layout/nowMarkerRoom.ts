@@ -68,7 +68,7 @@ export const reserveNowMarker = (
       1.5,
     )
   }
-  if (!style.showsNowBadge || period.mode !== 'day') return []
+  if (!style.showsNowBadge) return []
   const inset = BADGE_INSET / track.length
   const offsets = span > 2.5 * inset ? [inset, span - inset] : [span / 2]
   return offsets.flatMap(

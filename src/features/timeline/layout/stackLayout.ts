@@ -12,6 +12,7 @@ import { fillSegment } from './geometry/fillShapes'
 import type { OccupancyGrid } from './geometry/OccupancyGrid'
 import { getOuterSide, type Track } from './geometry/track'
 import { labelHighlights } from './labels/highlights'
+import { getLabelLimit } from './labels/labelLimit'
 import { LabelPlacer } from './labels/LabelPlacer'
 import type { LabelOptions } from './labels/labelRequest'
 import { reserveNowMarker } from './nowMarkerRoom'
@@ -34,7 +35,7 @@ const STACK_STAIR_SIZE = 7
  * without a leader. The few names of a year stand back, beyond its ring of months.
  */
 const getLabelOptions = ({ mode }: Period): LabelOptions => ({
-  maxWidthInEms: mode === 'year' ? 10 : 8,
+  maxWidthInEms: mode === 'year' ? 11 : 9,
   reachInEms: 9,
   sideCost: 45,
   minLeaderLength: mode === 'year' ? 24 : 1,
@@ -126,7 +127,9 @@ export const getStackContent = (
     }
     return true
   }
-  if (style.showsLabels) labelHighlights(events, period, input.priorityTime, placeLabel)
+  if (style.showsLabels) {
+    labelHighlights(events, period, input.priorityTime, placeLabel, getLabelLimit(input))
+  }
 
   const { dots, bars } = fillStacks(stackSet, period, events, fractions, lineDots)
   return {

@@ -7,6 +7,7 @@ import { addLabel, createFallbackObstacles, fillLabelForText, type Obstacles } f
 import { measureText } from '../text/textWidth'
 import type { PlacedEvent, PlacedLabel, TimelineLayoutInput } from '../types'
 import { getTallerRect, getWidenedRect } from './labelGrowth'
+import { getRoomRatio } from './labelLimit'
 import {
   addTimeRow,
   createLabelRequest,
@@ -51,6 +52,10 @@ export class LabelPlacer {
     private readonly dots: readonly PlacedEvent[],
   ) {
     this.metrics = getLabelMetrics(input.style.fontScale)
+  }
+
+  get labelCount(): number {
+    return this.entries.length
   }
 
   /** Returns false when the label of `dot` fits nowhere, or not in the tiers of `slot`. */
@@ -102,10 +107,12 @@ export class LabelPlacer {
     alternative: LabelPosition | null,
   ): LabelPosition | null {
     const { fontSize } = this.metrics.title
+    // A label that can be left out takes a shorter leader where the room is small.
+    const reachRatio = options.allowsCrossing ? 1 : Math.sqrt(getRoomRatio(this.input))
     const position = findLeaderPosition(
       request,
       this.obstacles.forLeaders,
-      Math.round(options.reachInEms * fontSize),
+      Math.round(options.reachInEms * fontSize * reachRatio),
       alternative,
     )
     if (position || !options.allowsCrossing) return position

@@ -1,9 +1,18 @@
+import { getDistance } from '@/utils/polyline'
 import type { Track } from '../geometry/track'
 import { cloneObstacles, createFallbackObstacles, type Obstacles } from '../obstacles'
 import type { PlacedEvent, PlacedLabel, Steps, TimelineLayoutInput } from '../types'
+import { getLabelLimit } from './labelLimit'
 import { LabelPlacer } from './LabelPlacer'
 import { getLabelMetrics, type LabelOptions } from './labelRequest'
-import { getFirstLabelOptions, getStrategies, MINIMAL, TIERED } from './strategies'
+import {
+  getFirstLabelOptions,
+  getStrategies,
+  MAX_RETRIED_COUNT,
+  MINIMAL,
+  PACKED,
+  TIERED,
+} from './strategies'
 import { arrangeInTiers, countTierRows } from './tiers'
 
 const TIER_WIDTH_IN_EMS = 14
@@ -15,6 +24,9 @@ const MAX_FAILURE_COUNT = 80
 
 /** The number of failed labels that the next attempt places first. */
 const PROMOTED_COUNT = 3
+
+/** A retry narrows only the labels of dots within this distance of one that failed. */
+const CROWDED_RADIUS = 50
 
 interface Attempt {
   placer: LabelPlacer
@@ -53,9 +65,9 @@ const placeTiers = (
 }
 
 /**
- * Labels as many of `dots` as possible. While some fail, it starts again with narrower labels and
- * the failed ones first. It keeps the attempt with the fewest misses and the longest unbroken run
- * of names from the current or next event on.
+ * Labels as many of `dots` as possible. While some fail, it starts again with the failed ones first
+ * and narrower labels around them. It keeps the attempt with the fewest misses and the longest
+ * unbroken run of names from the current or next event on.
  */
 export function* placeAllLabels(
   input: TimelineLayoutInput,
@@ -65,16 +77,25 @@ export function* placeAllLabels(
 ): Steps<PlacedLabel[]> {
   let order = sortByPriority(dots, input.priorityTime)
   const [firstDot] = order
+  const labelLimit = dots.length > MAX_RETRIED_COUNT ? getLabelLimit(input) : Infinity
   const upcomingDots = order.filter(dot => dot.event.end > input.priorityTime)
+
+  const [firstStrategy, ...retryStrategies] = getStrategies(input, track, dots.length)
+  const crowdedDots: PlacedEvent[] = []
+  const getDotOptions = (dot: PlacedEvent, strategy: LabelOptions): LabelOptions => {
+    if (dot === firstDot) return getFirstLabelOptions(strategy)
+    const isLocal = strategy !== PACKED && firstStrategy !== TIERED
+    const isUnaffected =
+      isLocal && crowdedDots.every(other => getDistance(dot, other) > CROWDED_RADIUS)
+    return isUnaffected ? firstStrategy : strategy
+  }
 
   const runAttempt = (options: LabelOptions): Attempt => {
     const placer = new LabelPlacer(input, track, cloneObstacles(obstacles), dots)
     const failedDots: PlacedEvent[] = []
     for (const dot of options === TIERED ? placeTiers(input, obstacles, placer, order) : order) {
-      const dotOptions = dot === firstDot ? getFirstLabelOptions(options) : options
-      if (failedDots.length >= MAX_FAILURE_COUNT || !placer.placeLabel(dot, dotOptions)) {
-        failedDots.push(dot)
-      }
+      const isStopped = failedDots.length >= MAX_FAILURE_COUNT || placer.labelCount >= labelLimit
+      if (isStopped || !placer.placeLabel(dot, getDotOptions(dot, options))) failedDots.push(dot)
     }
     return { placer, failedDots }
   }
@@ -84,13 +105,13 @@ export function* placeAllLabels(
     return failedDots.length + (firstMissIndex < 0 ? 0 : upcomingDots.length - firstMissIndex)
   }
 
-  const [firstStrategy, ...retryStrategies] = getStrategies(input, track, dots.length)
   yield
   let latest = runAttempt(firstStrategy)
   let best = latest
   for (const strategy of retryStrategies) {
     if (latest.failedDots.length === 0) break
     yield
+    crowdedDots.push(...latest.failedDots)
     order = [...new Set([firstDot, ...latest.failedDots.slice(0, PROMOTED_COUNT), ...order])]
     latest = runAttempt(strategy)
     if (getLoss(latest) < getLoss(best)) best = latest

@@ -1,9 +1,7 @@
 import type { TimelineEvent } from '@/types/calendar'
 import type { Period } from '@/types/time'
 import { DAY_MS, getFraction } from '@/utils/timeRange'
-
-/** The most names that a period shows when it has too many events to name. */
-export const MAX_LABEL_COUNTS = { day: 30, week: 30, month: 22, year: 13 }
+import { MAX_LABEL_COUNTS } from './labelLimit'
 
 /** Candidates kept in each of the sections that the period is divided into. */
 const CANDIDATES_PER_SECTION = 4
@@ -17,6 +15,8 @@ const MAX_TITLE_REPEAT_COUNT = 2
 const ONE_OFF_WEIGHT = 3
 const DURATION_WEIGHT = 3
 const UPCOMING_WEIGHT = 0.5
+/** Keeps the same few titles from filling the candidates of every section. */
+const RECURRENCE_PENALTY = 0.05
 const REPEAT_PENALTY = 3
 const PROXIMITY_PENALTY = 2.5
 
@@ -29,13 +29,16 @@ interface Candidate {
 
 export const isLongPeriod = ({ mode }: Period): boolean => mode === 'month' || mode === 'year'
 
-const countTitles = (events: readonly TimelineEvent[]): Map<string, number> => {
+/** Returns a score for each title, which falls with the number of events that have it. */
+const getTitleScores = (events: readonly TimelineEvent[]): Map<string, number> => {
   const counts = new Map<string, number>()
   for (let index = 0; index < events.length; index++) {
     const { title } = events[index]
     counts.set(title, (counts.get(title) ?? 0) + 1)
   }
-  return counts
+  const scores = new Map<string, number>()
+  counts.forEach((count, title) => scores.set(title, ONE_OFF_WEIGHT / count))
+  return scores
 }
 
 /** Returns the best events of each section of the period, with distinct titles in a section. */
@@ -45,7 +48,7 @@ const getCandidates = (
   priorityTime: number,
   sectionCount: number,
 ): Candidate[] => {
-  const titleCounts = countTitles(events)
+  const titleScores = getTitleScores(events)
   const sectionDuration = (period.end - period.start) / sectionCount
   const candidates: Candidate[] = []
   let index = 0
@@ -56,7 +59,7 @@ const getCandidates = (
     for (; index < events.length && events[index].start < sectionEnd; index++) {
       const { title, start, end } = events[index]
       const score =
-        ONE_OFF_WEIGHT / (titleCounts.get(title) ?? 1) +
+        (titleScores.get(title) ?? 0) +
         (DURATION_WEIGHT * (end - start)) / (end - start + DAY_MS) +
         (end > priorityTime ? UPCOMING_WEIGHT : 0)
       if (
@@ -71,6 +74,9 @@ const getCandidates = (
       if (section.length === CANDIDATES_PER_SECTION) minScore = section[section.length - 1].score
     }
     candidates.push(...section)
+    for (const { title } of section) {
+      titleScores.set(title, (titleScores.get(title) ?? 0) - RECURRENCE_PENALTY)
+    }
   }
   return candidates
 }
@@ -93,8 +99,8 @@ export const labelHighlights = (
   period: Period,
   priorityTime: number,
   placeLabel: (eventIndex: number) => boolean,
+  maxLabelCount = MAX_LABEL_COUNTS[period.mode],
 ): void => {
-  const maxLabelCount = MAX_LABEL_COUNTS[period.mode]
   let candidates = getCandidates(events, period, priorityTime, maxLabelCount)
   const nextIndex = isLongPeriod(period) ? -1 : events.findIndex(event => event.end > priorityTime)
   if (nextIndex >= 0) {

@@ -17,6 +17,8 @@ export interface LabelOptions {
   reachInEms: number
   /** The cost of the side opposite to the dot's `labelSide`, in points of distance. */
   sideCost: number
+  /** Overrides the cost of cutting the title, in points of distance. */
+  truncationCost?: number
   /** Claims room for the start time at once. Otherwise it is added later where it fits. */
   includesTime?: boolean
   /** Requires a leader of at least this length. */
@@ -24,6 +26,9 @@ export interface LabelOptions {
   /** Lets a leader cross another leader or a scale label when it has no other way. */
   allowsCrossing?: boolean
 }
+
+/** High enough that a label takes a leader, even across the line, before its title is cut. */
+const TRUNCATION_COST = 80
 
 /** A title is never cut shorter than this. */
 const MIN_CHARACTER_COUNT = 8
@@ -56,6 +61,8 @@ export const createLabelRequest = (
     fan: getFan(dot.labelSide === 'left' ? normal : { x: -normal.x, y: -normal.y }),
     sideCost: options.sideCost,
     minLeaderLength: options.minLeaderLength ?? 0,
+    // A title over `maxWidth` may be cut anyway, so its label is not moved far.
+    truncationCost: options.truncationCost ?? (titleWidth <= maxWidth ? TRUNCATION_COST : 0),
     titleWidth,
     minWidth,
     width: Math.max(minWidth, Math.min(titleWidth, maxWidth)),

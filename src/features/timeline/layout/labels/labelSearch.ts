@@ -15,6 +15,8 @@ export interface LabelRequest {
   /** The cost of taking the other side. */
   sideCost: number
   minLeaderLength: number
+  /** The cost of being narrower than `width` at all. */
+  truncationCost: number
   /** The label is as wide as there is room, between `minWidth` and `width`. */
   minWidth: number
   width: number
@@ -39,7 +41,7 @@ const LEADER_GAPS = [11, 18, 27, 36, 46, 58, 70, 84, 100, 116, 132, 148, 164, 18
 /** Costs are in points of distance. */
 const LEADER_COST = 8
 const CROSSING_COST = 18
-const TRUNCATION_COST = 10
+
 const TRUNCATION_COST_PER_POINT = 0.5
 
 /** Only a position that is clearly cheaper than the best so far is worth searching for. */
@@ -80,7 +82,9 @@ const fitLabel = (
   const x = preferredX < left ? left : preferredX > right - width ? right - width : preferredX
   const cost =
     width < maxWidth
-      ? baseCost + TRUNCATION_COST + Math.round(TRUNCATION_COST_PER_POINT * (maxWidth - width))
+      ? baseCost +
+        request.truncationCost +
+        Math.round(TRUNCATION_COST_PER_POINT * (maxWidth - width))
       : baseCost
   return { x, y, width, height, ray, distance, hasLeader: false, cost }
 }
