@@ -7,6 +7,7 @@ import { BAR_MAX_FONT_SCALE } from '@/theme/typography'
 import { useColors } from '@/theme/useColors'
 import { playHaptic } from '@/utils/haptics'
 import { AppText } from './AppText'
+import { TAB_ROLE } from './tabRole'
 import { Touchable } from './Touchable'
 
 interface SegmentedControlProps<Value extends string> {
@@ -49,7 +50,7 @@ export const SegmentedControl = <Value extends string>({
         {values.map(value => (
           <Touchable
             key={value}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={value === selectedValue}
             onPress={() => selectValue(value)}
             style={styles.segment}>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { AppText } from '@/components/AppText'
 import { Icon } from '@/components/Icon'
+import { TAB_ROLE } from '@/components/tabRole'
 import { Touchable } from '@/components/Touchable'
 import { BAR_MAX_FONT_SCALE } from '@/theme/typography'
 import { useColors } from '@/theme/useColors'
@@ -34,7 +35,7 @@ export const BottomBar = () => {
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => navigation.dispatch(action)}
             style={styles.tab}>

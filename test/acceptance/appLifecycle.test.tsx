@@ -24,7 +24,7 @@ const expectTitle = (title: string) =>
 describe('storage', () => {
   test('the last mode is restored', async () => {
     const services = await renderApp()
-    await press('Month', 'tab')
+    await press('Month')
     await relaunchApp(services)
     expectTitle('February')
   })
@@ -57,7 +57,7 @@ describe('storage', () => {
   test('a failed settings write can be retried', async () => {
     const services = await renderApp()
     services.storage.failsWrites = true
-    await press('Month', 'tab')
+    await press('Month')
     services.storage.failsWrites = false
     await press('Try again')
     await relaunchApp(services)
@@ -86,7 +86,7 @@ test('the error boundary leads back to the Timeline', async () => {
     .mockImplementation(() => {
       throw new Error('Layout failed')
     })
-  await press('Year', 'tab')
+  await press('Year')
   computeLayout.mockRestore()
   consoleError.mockRestore()
   await press('Try again')
@@ -141,14 +141,14 @@ describe('a widget link', () => {
   test('returns from another period and tab to the current period', async () => {
     await renderApp({ settings: { lastMode: 'year' } })
     await press('Next year')
-    await press('Settings', 'tab')
+    await press('Settings')
     await openLink('meander://timeline?mode=month')
     expect(screen.getByRole('button', { name: /^February, 2027/ })).toBeTruthy()
   })
 
   test('that is invalid opens the Timeline', async () => {
     await renderApp()
-    await press('Settings', 'tab')
+    await press('Settings')
     await openLink('meander://elsewhere?mode=decade')
     expectTitle('Wednesday')
   })

@@ -40,7 +40,7 @@ describe('a slow read', () => {
   test('of a new period does not look free', async () => {
     const { calendar } = await renderApp()
     calendar.delayMs = 5000
-    await press('Year', 'tab')
+    await press('Year')
     expect(screen.getByTestId('now-and-next')).toHaveTextContent(/Loading…/)
   })
 
@@ -74,7 +74,7 @@ describe('a failed read', () => {
   test('of the events is retried on the next minute', async () => {
     const { calendar } = await renderApp({ events: [call] })
     calendar.failsReads = true
-    await press('Year', 'tab')
+    await press('Year')
     calendar.failsReads = false
     await advanceTime(MINUTE_MS)
     expect(getDotTitles()).toEqual(['Call'])

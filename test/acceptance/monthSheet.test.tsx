@@ -52,7 +52,7 @@ test('acceptance check 12: Month jump', async () => {
   await press(/^Wednesday 3 March 2027/)
   await advanceTime(1000)
 
-  expect(screen.getByRole('tab', { name: 'Day', selected: true })).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: 'Day', selected: true })).toBeOnTheScreen()
   expect(screen.getByRole('button', { name: /3 March.*Choose a date$/ })).toBeOnTheScreen()
   expect(getDotTitles()).toEqual(['Review'])
 })

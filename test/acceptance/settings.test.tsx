@@ -14,7 +14,7 @@ import {
 
 const IN_WORK = { calendarId: WORK_CALENDAR.id }
 
-const openTab = name => press(name, 'tab')
+const openTab = name => press(name)
 
 const renderSettings = async (options = {}) => {
   const services = await renderApp(options)

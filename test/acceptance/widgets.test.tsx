@@ -33,12 +33,12 @@ const renderSyncedApp = async options => {
 }
 
 const openWidgetPreview = async () => {
-  await press('Settings', 'tab')
+  await press('Settings')
   await press(/^Widgets/)
 }
 
 const untickCalendar = async title => {
-  await press('Settings', 'tab')
+  await press('Settings')
   await press(title, 'checkbox')
   await waitForUpdate()
 }
@@ -62,10 +62,10 @@ test('acceptance check 10: Widget mode', async () => {
   const concert = createEvent('Concert', '2027-02-20T19:00', '2027-02-20T21:00')
   const services = await renderSyncedApp({ events: [DENTIST, concert], drawings })
   await openWidgetPreview()
-  await press('Month', 'tab')
+  await press('Month')
   expect(getWidget().getByText('FEBRUARY')).toBeTruthy()
   expect(getWidget().getByText('Concert')).toBeTruthy()
-  await press('Day', 'tab')
+  await press('Day')
   expect(getWidget().getByText('WED 10')).toBeTruthy()
   expect(getWidget().getByText('Dentist')).toBeTruthy()
   expect(getWidget().queryByText('Concert')).toBeNull()
@@ -126,7 +126,7 @@ test('a Week widget starts on the chosen weekday', async () => {
     periodEnd: '2027-02-12T23:00:00Z',
   })
   await openWidgetPreview()
-  await press('Week', 'tab')
+  await press('Week')
   expect(getWidget().getByText('6–12 FEB')).toBeTruthy()
 })
 
@@ -200,7 +200,7 @@ test('browsing and switching modes write nothing', async () => {
   const services = await renderSyncedApp({ events: [DENTIST] })
   services.widgets.writeRecord.mockClear()
   await press('Next day')
-  await press('Year', 'tab')
+  await press('Year')
   await waitForUpdate()
   expect(services.widgets.writeRecord).not.toHaveBeenCalled()
 })
@@ -229,7 +229,7 @@ test('a failed write leaves the Timeline working, and is retried within a minute
 
 test('an update finishes without timers when the app leaves the foreground', async () => {
   const services = await renderSyncedApp({ events: [DENTIST, REVIEW] })
-  await press('Settings', 'tab')
+  await press('Settings')
   const { currentState } = AppState
   Object.assign(AppState, { currentState: 'background' })
   await act(async () => fireEvent.press(screen.getByRole('checkbox', { name: 'Work' })))
@@ -240,6 +240,6 @@ test('an update finishes without timers when the app leaves the foreground', asy
 test('a mode without a drawing shows "Open to draw" in every size', async () => {
   await renderSyncedApp({ drawings: [createDrawing('day')] })
   await openWidgetPreview()
-  await press('Week', 'tab')
+  await press('Week')
   expect(screen.getAllByText('Open to draw')).toHaveLength(4)
 })

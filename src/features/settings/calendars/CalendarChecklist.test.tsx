@@ -10,7 +10,7 @@ test.each([
   ['an account', 'Hide all in Google', 'button', 20],
 ])('toggling %s among 60 renders only the changed rows', async (_target, name, role, rowCount) => {
   await renderApp({ calendars: createManyCalendars(60) })
-  await press('Settings', 'tab')
+  await press('Settings')
   Checkbox.mockClear()
   await press(name, role)
   expect(Checkbox).toHaveBeenCalledTimes(rowCount)

@@ -52,11 +52,6 @@ export const WidgetShapes = ({ layout, progress, events, appearance, now }: Widg
       ))}
       {renderLine(progress.elapsed, colors.lineElapsed)}
       {renderLine(progress.remaining, colors.lineRemaining, 'widget-line')}
-      <Stroke
-        points={layout.arrow}
-        color={progress.fraction === 1 ? colors.lineElapsed : colors.lineRemaining}
-        width={width}
-      />
       <Circle
         cx={ringX}
         cy={ringY}
@@ -78,6 +73,11 @@ export const WidgetShapes = ({ layout, progress, events, appearance, now }: Widg
           />
         </G>
       ))}
+      <Stroke
+        points={layout.arrow}
+        color={progress.fraction === 1 ? colors.lineElapsed : colors.lineRemaining}
+        width={width}
+      />
       {layout.dots.map(({ event, circle: [x, y, radius] }, index) => (
         <G key={index}>
           <Circle
