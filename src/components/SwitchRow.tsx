@@ -17,7 +17,8 @@ export const SwitchRow = ({ label, detail, value, onChange }: SwitchRowProps) =>
       <FormRow label={label} detail={detail}>
         <View style={styles.control}>
           <Switch
-            aria-label={label}
+            // React Native's Switch does not translate `aria-label`.
+            accessibilityLabel={label}
             value={value}
             onValueChange={onChange}
             trackColor={{ false: colors.separator, true: colors.accent }}
