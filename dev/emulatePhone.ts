@@ -9,14 +9,17 @@ export const emulatePhone = async ({ fontScale = 1 }: PreviewDevice): Promise<vo
   Object.assign(I18nManager, { isRTL, getConstants: () => ({ isRTL }) })
   document.body.dir = isRTL ? 'rtl' : 'ltr'
 
-  const getDimensions = () => {
+  const measureWindow = () => {
     const { clientWidth: width, clientHeight: height } = document.body
     return { width, height, scale: window.devicePixelRatio, fontScale }
   }
+  // Measuring forces a browser layout, so it happens only on a resize.
+  let dimensions = measureWindow()
+  window.addEventListener('resize', () => (dimensions = measureWindow()))
   Object.assign(Dimensions, {
-    get: getDimensions,
+    get: () => dimensions,
     addEventListener: (_type: string, listener: (dimensions: object) => void) => {
-      const handleResize = () => listener({ window: getDimensions(), screen: getDimensions() })
+      const handleResize = () => listener({ window: dimensions, screen: dimensions })
       window.addEventListener('resize', handleResize)
       return { remove: () => window.removeEventListener('resize', handleResize) }
     },

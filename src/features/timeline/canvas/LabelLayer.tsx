@@ -1,46 +1,49 @@
 import { Fragment, memo } from 'react'
+import type { TextStyle } from 'react-native'
 import Animated, { LinearTransition } from 'react-native-reanimated'
-import { AppText } from '@/components/AppText'
 import { REPOSITION_DURATION_MS } from '@/theme/motion'
-import { textStyles } from '@/theme/typography'
+import { useColors } from '@/theme/useColors'
+import { useTextStyle } from '@/theme/useFontScale'
 import type { TimelineLayout } from '../layout/types'
-import { toRectStyle } from './rectStyle'
 
-const AnimatedText = Animated.createAnimatedComponent(AppText)
-
-const REPOSITION = LinearTransition.duration(REPOSITION_DURATION_MS)
+const LINE_PROPS = {
+  allowFontScaling: false,
+  numberOfLines: 1,
+  layout: LinearTransition.duration(REPOSITION_DURATION_MS),
+}
 
 interface LabelLayerProps {
   layout: TimelineLayout
   finishedTime: number
 }
 
-/** Uses `Text`, because SVG text does not join Arabic letters on Android. */
+/**
+ * Uses `Text`, because SVG text does not join Arabic letters on Android. Styles are resolved once
+ * for the layer, which is cheaper than an `AppText` with its own subscriptions for each name.
+ */
 export const LabelLayer = memo(({ layout, finishedTime }: LabelLayerProps) => {
-  const titleHeight = textStyles.label.lineHeight * layout.style.fontScale
+  const { textPrimary, textSecondary } = useColors()
+  const titleStyle = useTextStyle('label')
+  const timeStyle = useTextStyle('caption')
 
-  return layout.labels.map(({ event, timeText, align, x, y, width, height }) => {
-    const getLineProps = (top: number, lineHeight: number) => ({
-      layout: REPOSITION,
-      numberOfLines: 1,
-      style: { ...toRectStyle({ x, y: top, width, height: lineHeight }), textAlign: align },
-    })
+  return layout.labels.map(({ event, timeText, align, x, y, width }) => {
+    const column: TextStyle = { position: 'absolute', left: x, width, textAlign: align }
+    const titleColor = event.end <= finishedTime ? textSecondary : textPrimary
+    const timeTop = y + (titleStyle.lineHeight ?? 0)
     return (
       <Fragment key={event.id}>
-        <AnimatedText
+        <Animated.Text
+          {...LINE_PROPS}
           testID="event-label"
-          variant="label"
-          color={event.end <= finishedTime ? 'textSecondary' : 'textPrimary'}
-          {...getLineProps(y, titleHeight)}>
+          style={{ ...titleStyle, ...column, top: y, color: titleColor }}>
           {event.title}
-        </AnimatedText>
+        </Animated.Text>
         {timeText !== null && (
-          <AnimatedText
-            variant="caption"
-            color="textSecondary"
-            {...getLineProps(y + titleHeight, height - titleHeight)}>
+          <Animated.Text
+            {...LINE_PROPS}
+            style={{ ...timeStyle, ...column, top: timeTop, color: textSecondary }}>
             {timeText}
-          </AnimatedText>
+          </Animated.Text>
         )}
       </Fragment>
     )

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native'
-import { useMemo } from 'react'
+import { useDeferredValue, useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useAnnouncement } from '@/components/useAnnouncement'
 import { useViewSize } from '@/components/useViewSize'
@@ -52,6 +52,9 @@ export const TimelineBody = ({
     events,
     viewport,
   })
+  // The picture is committed first; its invisible buttons follow in an interruptible render.
+  const deferredScene = useDeferredValue(scene)
+  const deferredSummary = useDeferredValue(summary)
   const transition = useCanvasTransition({ mode, drawing, line: scene?.layout.line })
 
   return (
@@ -61,21 +64,24 @@ export const TimelineBody = ({
       )}
       {!drawing && <DrawPrompt mode={mode} availableHeight={size?.height ?? 0} onDraw={onDraw} />}
       {scene && (
-        <View
-          key={`${mode}/${period.start}/${drawing?.updatedAt}`}
-          testID="timeline-canvas"
-          style={styles.fill}>
+        <View testID="timeline-canvas" style={styles.fill}>
           <CanvasGestures
             scene={scene}
             isComplete={status === 'ready'}
             onSelectEvents={onSelectEvents}
             onAddEventAt={onAddEventAt}>
-            <TimelineCanvas scene={scene} transition={transition} />
-            <AccessibleDots
-              layout={scene.layout}
-              summary={summary}
-              onSelectEvents={onSelectEvents}
+            <TimelineCanvas
+              key={`${mode}/${period.start}/${drawing?.updatedAt}`}
+              scene={scene}
+              transition={transition}
             />
+            {deferredScene && (
+              <AccessibleDots
+                scene={deferredScene}
+                summary={deferredSummary}
+                onSelectEvents={onSelectEvents}
+              />
+            )}
           </CanvasGestures>
         </View>
       )}

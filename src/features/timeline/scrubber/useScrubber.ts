@@ -36,12 +36,12 @@ export const useScrubber = (
   const fraction = useSharedValue(0)
   const startFraction = useSharedValue<number | null>(null)
   const slotIndex = useSharedValue(-1)
-  const [slot, setSlot] = useState<TimeRange | null>(null)
+  const [readout, setReadout] = useState<{ period: Period; slot: TimeRange } | null>(null)
   const hideTimer = useRef<ReturnType<typeof setTimeout>>(undefined)
   useEffect(() => () => clearTimeout(hideTimer.current), [])
 
   const getSlot = (index: number) => ({ start: bounds[index], end: bounds[index + 1] })
-  const hideScrubber = () => setSlot(null)
+  const hideScrubber = () => setReadout(null)
 
   const showSlot = (index: number, previousIndex: number) => {
     clearTimeout(hideTimer.current)
@@ -49,7 +49,7 @@ export const useScrubber = (
     if (isFirstSlot || passesEventStart(events, getSlot(previousIndex), getSlot(index))) {
       playHaptic('selection')
     }
-    setSlot(getSlot(index))
+    setReadout({ period, slot: getSlot(index) })
   }
 
   const scheduleHide = () => {
@@ -84,5 +84,6 @@ export const useScrubber = (
     },
   })
 
+  const slot = readout?.period === period ? readout.slot : null
   return { gesture, fraction, slot, hideScrubber }
 }
