@@ -3,6 +3,8 @@ import { getLocales } from 'react-native-localize'
 import { fonts } from '@/theme/typography'
 import type { PreviewDevice } from './previewInterface'
 
+type ResizeListener = (dimensions: object) => void
+
 /** Gives react-native-web the window size, text size, direction and fonts that a phone reports. */
 export const emulatePhone = async ({ fontScale = 1 }: PreviewDevice): Promise<void> => {
   const { isRTL } = getLocales()[0]
@@ -15,15 +17,18 @@ export const emulatePhone = async ({ fontScale = 1 }: PreviewDevice): Promise<vo
   }
   // Measuring forces a browser layout, so it happens only on a resize.
   let dimensions = measureWindow()
-  window.addEventListener('resize', () => (dimensions = measureWindow()))
+  const listeners = new Set<ResizeListener>()
+  window.addEventListener('resize', () => {
+    dimensions = measureWindow()
+    listeners.forEach(listener => listener({ window: dimensions, screen: dimensions }))
+  })
   Object.assign(Dimensions, {
     get: () => dimensions,
-    addEventListener: (_type: string, listener: (dimensions: object) => void) => {
-      const handleResize = () => listener({ window: dimensions, screen: dimensions })
-      window.addEventListener('resize', handleResize)
-      return { remove: () => window.removeEventListener('resize', handleResize) }
+    addEventListener: (_type: string, listener: ResizeListener) => {
+      listeners.add(listener)
+      return { remove: () => listeners.delete(listener) }
     },
-    removeEventListener: () => {},
+    removeEventListener: (_type: string, listener: ResizeListener) => listeners.delete(listener),
   })
 
   await Promise.all(Object.values(fonts).map(font => document.fonts.load(`1em ${font}`)))

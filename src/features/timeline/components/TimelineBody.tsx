@@ -55,7 +55,7 @@ export const TimelineBody = ({
   // The picture is committed first; its invisible buttons follow in an interruptible render.
   const deferredScene = useDeferredValue(scene)
   const deferredSummary = useDeferredValue(summary)
-  const transition = useCanvasTransition({ mode, drawing, line: scene?.layout.line })
+  const transition = useCanvasTransition({ mode, drawing, line: scene?.layout.line, canvasTop })
 
   return (
     <View testID="timeline-body" onLayout={handleLayout} style={styles.fill}>

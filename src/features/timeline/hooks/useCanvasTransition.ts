@@ -8,6 +8,8 @@ interface CanvasContent {
   mode: Mode
   drawing: Drawing | undefined
   line: readonly Point[] | undefined
+  /** The canvas starts lower in Day mode, under the all-day row. */
+  canvasTop: number
 }
 
 /** Returns the transition from the previously rendered content to `content`. */
@@ -17,7 +19,11 @@ export const useCanvasTransition = (content: CanvasContent): Transition => {
     previousContent.current = content
   })
 
-  const { mode, drawing, line } = previousContent.current
+  const { mode, drawing, line, canvasTop } = previousContent.current
   if (content.drawing === drawing) return FADE
-  return content.mode !== mode && line ? { kind: 'morph', from: line } : { kind: 'draw' }
+  if (content.mode === mode || !line) return { kind: 'draw' }
+  return {
+    kind: 'morph',
+    from: line.map(({ x, y }) => ({ x, y: y + canvasTop - content.canvasTop })),
+  }
 }
