@@ -31,8 +31,10 @@ const startPreview = async (seed: PreviewSeed): Promise<void> => {
     DatePicker: PreviewDatePicker,
   }
 
+  // react-native-web takes the layout direction from `dir`, which React Native's types omit.
+  const webProps = { dir: document.body.dir }
   createRoot(document.getElementById('root')!).render(
-    <View dir={document.body.dir} style={styles.root}>
+    <View {...webProps} style={styles.root}>
       <App services={services} />
     </View>,
   )

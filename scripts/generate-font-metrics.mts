@@ -1,8 +1,8 @@
 // Writes the advance widths that the timeline layout measures text with.
-// Run `node scripts/generate-font-metrics.mjs` after replacing a font in assets/fonts.
+// Run `npx tsx scripts/generate-font-metrics.mts` after replacing a font in assets/fonts.
 import { writeFile } from 'node:fs/promises'
 import { fileURLToPath } from 'node:url'
-import { openSync } from 'fontkit'
+import { type Font, openSync } from 'fontkit'
 import { format, resolveConfig } from 'prettier'
 
 const FONT_NAMES = ['Inter-Medium', 'Inter-SemiBold']
@@ -17,16 +17,16 @@ const RANGES = [
   [0x20ac, 0x20ac],
 ]
 
-const resolvePath = path => fileURLToPath(new URL(`../${path}`, import.meta.url))
+const resolvePath = (path: string): string => fileURLToPath(new URL(`../${path}`, import.meta.url))
 
 /** Returns the advance in thousandths of an em, or 0 when `font` has no glyph for `codePoint`. */
-const getAdvance = (font, codePoint) =>
+const getAdvance = (font: Font, codePoint: number): number =>
   font.hasGlyphForCodePoint(codePoint)
     ? Math.ceil((1000 * font.glyphForCodePoint(codePoint).advanceWidth) / font.unitsPerEm)
     : 0
 
-const readRanges = fontName => {
-  const font = openSync(resolvePath(`assets/fonts/${fontName}.ttf`))
+const readRanges = (fontName: string) => {
+  const font = openSync(resolvePath(`assets/fonts/${fontName}.ttf`)) as Font
   return RANGES.map(([first, last]) => ({
     first,
     advances: Array.from({ length: last - first + 1 }, (_, index) =>
