@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { ErrorScreen } from '@/components/ErrorScreen'
 import { RootNavigator } from '@/navigation/RootNavigator'
-import { StorageGate } from '@/navigation/StorageGate'
+import { StorageLoader } from '@/navigation/StorageLoader'
 import type { Services } from '@/services/Services'
 import { AppContext } from '@/store/appContext'
 import { createAppStores } from '@/store/createAppStores'
@@ -34,11 +34,11 @@ export const App = ({ services }: AppProps) => {
       <SafeAreaProvider>
         <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
         <AppContext value={context}>
-          <StorageGate>
+          <StorageLoader>
             <ErrorBoundary FallbackComponent={RenderFailure} onReset={showCurrentDay}>
               <RootNavigator />
             </ErrorBoundary>
-          </StorageGate>
+          </StorageLoader>
         </AppContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

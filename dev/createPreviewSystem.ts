@@ -1,5 +1,5 @@
 import { getTimeZone, uses24HourClock } from 'react-native-localize'
-import { createRestartGate } from '@/services/createRestartGate'
+import { createRestartScheduler } from '@/services/createRestartScheduler'
 import type { SystemGateway } from '@/services/SystemGateway'
 import type { RegionalSettings, Weekday } from '@/types/time'
 import type { FakeCalendarGateway } from '../test/FakeCalendarGateway'
@@ -27,7 +27,7 @@ export const createPreviewSystem = (
   getRegionalSettings: () => ({ ...getBrowserSettings(), ...device }),
   // A browser's `Date` follows the system time zone.
   isTimeZoneStale: () => false,
-  ...createRestartGate(() => window.location.reload()),
+  ...createRestartScheduler(() => window.location.reload()),
   // react-native-web's `Modal` restores focus itself.
   moveAccessibilityFocus: () => {},
   confirm: showAlert,

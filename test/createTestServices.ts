@@ -1,6 +1,6 @@
 import { createElement } from 'react'
 import { View } from 'react-native'
-import { createRestartGate } from '@/services/createRestartGate'
+import { createRestartScheduler } from '@/services/createRestartScheduler'
 import type { DatePickerProps } from '@/services/Services'
 import type { RegionalSettings } from '@/types/time'
 import { createDefaultSeed } from './createDefaultSeed'
@@ -38,7 +38,7 @@ export const createTestServices = async (options: TestServiceOptions = {}) => {
         ...options.regional,
       })),
       isTimeZoneStale: jest.fn(() => false),
-      ...createRestartGate(reloadJavaScript),
+      ...createRestartScheduler(reloadJavaScript),
       openSettings: jest.fn().mockResolvedValue(undefined),
       moveAccessibilityFocus: jest.fn(),
       confirm: jest.fn().mockResolvedValue(true),

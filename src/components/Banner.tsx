@@ -12,7 +12,7 @@ export interface BannerProps {
   title: string
   message: string
   action: { label: string; onPress: () => void }
-  tone?: 'warning' | 'quiet'
+  tone?: 'warning' | 'neutral'
 }
 
 export const Banner = ({ glyph, title, message, action, tone = 'warning' }: BannerProps) => {

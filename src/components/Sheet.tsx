@@ -17,7 +17,7 @@ import { MAX_CONTENT_WIDTH, spacing } from '@/theme/metrics'
 import { CLAMPED_ENTRY_SPRING, EXIT_DURATION_MS } from '@/theme/motion'
 import { CardColorContext } from './Card'
 import { focusOrigin } from './focusOrigin'
-import { Backdrop, Background, Handle } from './SheetChrome'
+import { Backdrop, Background, Handle } from './SheetParts'
 import { CloseSheetContext } from './useCloseSheet'
 
 const EXIT_ANIMATION = { duration: EXIT_DURATION_MS, easing: Easing.out(Easing.cubic) }

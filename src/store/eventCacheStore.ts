@@ -6,7 +6,7 @@ import type { CalendarState } from './calendarStore'
 import { loadEvents, MAX_EVENT_COUNT, TooManyEventsError } from './eventLoader'
 
 export const MAX_CACHED_RANGE_COUNT = 16
-/** Room for a full period, both of its neighbours and the Month sheet. */
+/** Holds a full period, both of its neighbours and the Month sheet. */
 const MAX_CACHED_EVENT_COUNT = 4 * MAX_EVENT_COUNT
 
 export interface CacheEntry {

@@ -9,7 +9,7 @@ export const fonts = {
 
 export const MAX_FONT_SCALE = 2
 
-/** Navigation bars scale less, as the system’s own do, to leave room for content. */
+/** Navigation bars scale less, as the system’s own do, to leave space for content. */
 export const BAR_MAX_FONT_SCALE = 1.3
 
 export const textStyles = {

@@ -14,8 +14,7 @@ import type { TimelineEvent } from '@/types/calendar'
 import { countPastItems, type AgendaItem } from './agendaItems'
 import { AgendaRow, getRowHeight } from './AgendaRow'
 
-/** The sheet's handle and header. */
-const CHROME_HEIGHT = 74
+const HANDLE_AND_HEADER_HEIGHT = 74
 const MAX_HEIGHT_RATIO = 0.85
 
 const DoneAction = () => <HeaderAction label="Done" isPrimary onPress={useCloseSheet()} />
@@ -36,7 +35,7 @@ export const AgendaSheet = ({ title, items, onClose }: AgendaSheetProps) => {
     () => items.reduce((sum, item) => sum + getRowHeight(item, fontScale), 0),
     [items, fontScale],
   )
-  const fullHeight = CHROME_HEIGHT + listHeight + paddingBottom
+  const fullHeight = HANDLE_AND_HEADER_HEIGHT + listHeight + paddingBottom
 
   // A long list starts at today. An initial scroll position would not hold, because the sheet
   // keeps its list at the top while it opens.

@@ -19,7 +19,7 @@ interface PagedSettingsProps {
 export const PagedSettings = ({ generalSettings }: PagedSettingsProps) => {
   const [page, setPage] = useState<Page>('calendars')
   const [query, setQuery] = useState<string | null>(null)
-  // A search hides the title and the pages to leave room for results above the keyboard.
+  // A search hides the title and the pages to leave space for results above the keyboard.
   const isSearching = query !== null
 
   const header = (

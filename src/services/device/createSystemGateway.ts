@@ -1,9 +1,9 @@
 import { AccessibilityInfo, Alert, Linking, Platform, type HostInstance } from 'react-native'
 import { getCountry, getLocales, getTimeZone } from 'react-native-localize'
-import { createRestartGate } from '@/services/createRestartGate'
 import type { Confirmation, SystemGateway } from '@/services/SystemGateway'
 import systemModule from '@/specs/NativeMeanderSystem'
 import type { RegionalSettings, Weekday } from '@/types/time'
+import { createRestartScheduler } from '../createRestartScheduler'
 
 /** Screen readers choose a focus of their own when a modal closes; ours must come after it. */
 const FOCUS_DELAY_MS = 300
@@ -56,7 +56,7 @@ export const createSystemGateway = (): SystemGateway => {
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
     getRegionalSettings,
     isTimeZoneStale: () => getTimeZone() !== startupTimeZone,
-    ...createRestartGate(() => systemModule.reloadJavaScript()),
+    ...createRestartScheduler(() => systemModule.reloadJavaScript()),
     openSettings: () => Linking.openSettings(),
     moveAccessibilityFocus,
     confirm: showConfirmation,

@@ -34,7 +34,7 @@ export const CanvasBackground = memo(({ size, previousPoints }: CanvasBackground
         <StrokePath
           testID="previous-line"
           d={toSvgPath(previousPoints.map(({ x, y }) => ({ x: x * scale, y: y * scale })))}
-          stroke={colors.lineGhost}
+          stroke={colors.linePrevious}
           strokeWidth={3}
         />
       )}

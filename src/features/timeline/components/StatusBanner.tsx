@@ -25,7 +25,7 @@ export const StatusBanner = ({
     case 'failed':
       return (
         <Banner
-          tone="quiet"
+          tone="neutral"
           glyph={RefreshCw}
           title="Couldn’t read your calendar"
           message={events.length > 0 ? 'These events may be out of date.' : 'Trying again shortly.'}

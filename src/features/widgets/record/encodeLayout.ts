@@ -28,13 +28,13 @@ const encodeLine = (layout: TimelineLayout, points: Point[], origin: Point): Wid
 
 /** Converts `layout`, whose viewport is at `origin` in the widget, to stored primitives. */
 export const encodeLayout = (layout: TimelineLayout, scene: Scene, origin: Point): WidgetLayout => {
-  const translate = <Shape extends Point>(shape: Shape): Shape => ({
+  const translateShape = <Shape extends Point>(shape: Shape): Shape => ({
     ...shape,
     x: shape.x + origin.x,
     y: shape.y + origin.y,
   })
-  const encodePoints = (points: readonly Point[]) => encodePolyline(points.map(translate))
-  const encodeBox = (rect: Rect) => encodeRect(translate(rect))
+  const encodePoints = (points: readonly Point[]) => encodePolyline(points.map(translateShape))
+  const encodeBox = (rect: Rect) => encodeRect(translateShape(rect))
   const { startRing, arrowhead } = getLineEnds(layout.line, layout.lineWidth)
   const fontSize = encodeLength(textStyles.label.fontSize * layout.style.fontScale)
   const leaders = layout.labels.flatMap(label => label.leader ?? [])
@@ -42,7 +42,7 @@ export const encodeLayout = (layout: TimelineLayout, scene: Scene, origin: Point
 
   return {
     line: encodeLine(layout, scene.points, origin),
-    ring: encodeCircle(translate(startRing), startRing.radius),
+    ring: encodeCircle(translateShape(startRing), startRing.radius),
     arrow: encodePoints(arrowhead),
     tickLength: layout.style.tickLength,
     tailWidth: encodeLength(layout.tailWidth),
@@ -57,7 +57,7 @@ export const encodeLayout = (layout: TimelineLayout, scene: Scene, origin: Point
       })),
     dots: layout.events.map(dot => ({
       event: scene.events.indexOf(dot.event),
-      circle: encodeCircle(translate(dot), dot.radius),
+      circle: encodeCircle(translateShape(dot), dot.radius),
     })),
     labels: layout.labels.map(label => ({
       event: scene.events.indexOf(label.event),

@@ -9,7 +9,7 @@ const GAP = 6
 const DOT_RADIUS = 3
 const DOT_ADVANCE = 2 * DOT_RADIUS + 3
 
-/** A second name is shown only if each has this much room. */
+/** A second name is shown only if each has this much space. */
 const MIN_NAME_WIDTH = 80
 const MAX_NAME_COUNT = 2
 

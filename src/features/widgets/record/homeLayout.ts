@@ -36,7 +36,7 @@ const getUnlabelledFocusEvents = (scene: Scene, layout: WidgetLayout): TimelineE
     event => !layout.labels.some(label => scene.events[label.event] === event),
   )
 
-/** A focus event that has no room for a label beside the line is named in the header row. */
+/** A focus event that has no space for a label beside the line is named in the header row. */
 export function* layOutHomeWidget(scene: Scene, size: HomeWidgetSize): Steps<WidgetLayout> {
   const { width, height } = WIDGET_DIMENSIONS[size]
   const inset = LINE_INSETS[size]

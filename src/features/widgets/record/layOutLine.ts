@@ -47,7 +47,7 @@ const getStyle = (scene: Scene, size: WidgetSize): LayoutStyle => {
   const style = STYLES[size]
   // The fallback belongs to no period, so it has no scale.
   const showsScale = style.showsScale && scene.header !== null
-  // With nothing to label, the drawing is centred and takes the room of the names.
+  // With nothing to label, the drawing is centred and takes the space of the names.
   const showsLabels = style.showsLabels && (showsScale || scene.note === null)
   return { ...style, showsScale, showsLabels }
 }

@@ -73,9 +73,9 @@ export const formatSpokenTime = (event: TimelineEvent, scene: Scene): string => 
     if (period.mode === 'day' || containsTime(event, day.start)) return 'all day'
     return `${formatDay(event.start)}, all day`
   }
-  const formatMoment = (time: number, includesDate: boolean) =>
+  const formatBound = (time: number, includesDate: boolean) =>
     `${includesDate ? `${formatDay(time)}, ` : ''}${formatTime(time, formatOptions)}`
-  const start = formatMoment(event.start, !containsTime(day, event.start))
+  const start = formatBound(event.start, !containsTime(day, event.start))
   if (event.end === event.start) return start
-  return `${start} to ${formatMoment(event.end, event.end - event.start >= DAY_MS)}`
+  return `${start} to ${formatBound(event.end, event.end - event.start >= DAY_MS)}`
 }

@@ -19,10 +19,10 @@ export const findSplitTime = (
   const labelledEvents = scene.events.filter((_, index) =>
     HOME_WIDGET_SIZES.every(size => layouts[size].labels.some(label => label.event === index)),
   )
-  const getMissingEvents = (moment: number): TimelineEvent[] => [
-    ...getFocusEvents(timedEvents, moment).filter(event => !labelledEvents.includes(event)),
+  const getMissingEvents = (boundary: number): TimelineEvent[] => [
+    ...getFocusEvents(timedEvents, boundary).filter(event => !labelledEvents.includes(event)),
     ...timedEvents
-      .filter(event => event.end > moment)
+      .filter(event => event.end > boundary)
       .slice(0, UPCOMING_EVENT_COUNT)
       .filter(event => !scene.events.includes(event)),
   ]

@@ -50,7 +50,7 @@ export const readCalendarData = async (
 
   let events: TimelineEvent[] = []
   for (let start = readStart; start < readEnd; start += READ_DURATION_MS) {
-    await slicer.checkpoint()
+    await slicer.pauseIfDue()
     const range = { start, end: start + READ_DURATION_MS }
     const loaded = await loadEvents(gateway, selectedCalendars, range)
     // An event that spans two ranges is taken from the first.

@@ -54,14 +54,14 @@ export const createRecordWriter = (
     await pendingWrite
     let succeeded = true
     for (const mode of MODES) {
-      await slicer.checkpoint()
+      await slicer.pauseIfDue()
       const { end } = getPeriodAt(mode, inputs.coverageEnd, inputs.settings).extent
       const events = inputs.events.filter(event => event.start < end)
       const input = { ...inputs, mode, points: pointsByMode[mode], events }
       const fingerprint = await slicer.runTask(createFingerprint(input, timeZone))
       if (storedFingerprints.get(mode) === fingerprint) continue
       const record = await slicer.runTask(buildWidgetRecord(input))
-      await slicer.checkpoint()
+      await slicer.pauseIfDue()
       onBuild(record)
       pendingWrite = writeRecord(record, fingerprint)
       succeeded = (await pendingWrite) && succeeded

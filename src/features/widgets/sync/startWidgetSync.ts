@@ -5,7 +5,7 @@ import { toDateKey } from '@/utils/dateKey'
 import { getWidgetUpdater, type WidgetServices } from './widgetUpdater'
 
 /**
- * Android suspends timers when the app leaves the foreground. There is no input to make way for
+ * Android suspends timers when the app leaves the foreground. No input needs handling
  * then, so the update runs to its end instead of leaving outdated records.
  */
 const waitForTimerOrBackground = (): Promise<void> =>

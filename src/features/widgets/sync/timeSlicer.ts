@@ -8,7 +8,7 @@ const SLICE_BUDGET_MS = 1
 
 export interface TimeSlicer {
   /** Pauses if the slice's budget is used up. Rejects once the update is superseded. */
-  checkpoint: () => Promise<void>
+  pauseIfDue: () => Promise<void>
   runTask: <Result>(task: Steps<Result>) => Promise<Result>
 }
 
@@ -21,7 +21,7 @@ export const createTimeSlicer = (
 ): TimeSlicer => {
   let sliceStart = performance.now()
 
-  const checkpoint = async () => {
+  const pauseIfDue = async () => {
     if (performance.now() - sliceStart >= SLICE_BUDGET_MS) {
       await pause()
       sliceStart = performance.now()
@@ -31,11 +31,11 @@ export const createTimeSlicer = (
 
   const runTask = async <Result>(task: Steps<Result>): Promise<Result> => {
     for (;;) {
-      await checkpoint()
+      await pauseIfDue()
       const step = task.next()
       if (step.done) return step.value
     }
   }
 
-  return { checkpoint, runTask }
+  return { pauseIfDue, runTask }
 }

@@ -92,23 +92,23 @@ const createWidgetUpdater = (services: WidgetServices): StoreApi<WidgetUpdaterSt
     const runUpdate = async (slicer: TimeSlicer): Promise<boolean> => {
       const userState = await host.loadUserState()
       const { settings } = userState
-      const write = (data: CalendarData) =>
+      const writeData = (data: CalendarData) =>
         writeRecords(
           getRecordInputs(userState, data, services.system.getRegionalSettings()),
           slicer,
         )
-      await slicer.checkpoint()
+      await slicer.pauseIfDue()
 
       // The last read is reused first, so that the titles of a deselected calendar are removed
       // however long the next read takes, and even if it fails.
       if (lastSelection && hasDeselectedCalendar(lastSelection, settings)) lastData ??= EXPIRED_DATA
       lastSelection = settings
-      if (lastData) await write(lastData)
+      if (lastData) await writeData(lastData)
 
       const data = await readCalendarData(services.calendar, settings, Date.now(), slicer)
-      await slicer.checkpoint()
+      await slicer.pauseIfDue()
       lastData = data
-      return write(data)
+      return writeData(data)
     }
 
     const startRun = async (runId: number): Promise<void> => {

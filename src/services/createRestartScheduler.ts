@@ -1,7 +1,7 @@
 import type { SystemGateway } from './SystemGateway'
 
 /** Calls `reload` once a restart has been requested and nothing blocks it. */
-export const createRestartGate = (
+export const createRestartScheduler = (
   reload: () => void,
 ): Pick<SystemGateway, 'requestRestart' | 'blockRestart'> => {
   let blockCount = 0

@@ -5,7 +5,7 @@ import { useAppStores } from '@/store/appContext'
 import { loadStoredState } from '@/store/createAppStores'
 
 /** Renders `children` only after storage has been read, so defaults never overwrite stored data. */
-export const StorageGate = ({ children }: PropsWithChildren) => {
+export const StorageLoader = ({ children }: PropsWithChildren) => {
   const stores = useAppStores()
   const [status, setStatus] = useState<'loading' | 'ready' | 'failed'>('loading')
 

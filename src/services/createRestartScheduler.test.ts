@@ -1,22 +1,22 @@
-import { createRestartGate } from './createRestartGate'
+import { createRestartScheduler } from './createRestartScheduler'
 
 const reload = jest.fn()
 
 test('an unblocked request reloads at once', () => {
-  createRestartGate(reload).requestRestart()
+  createRestartScheduler(reload).requestRestart()
   expect(reload).toHaveBeenCalledTimes(1)
 })
 
 test('a blocked request reloads when the block is released', () => {
-  const gate = createRestartGate(reload)
-  const releaseBlock = gate.blockRestart()
-  gate.requestRestart()
+  const scheduler = createRestartScheduler(reload)
+  const releaseBlock = scheduler.blockRestart()
+  scheduler.requestRestart()
   expect(reload).not.toHaveBeenCalled()
   releaseBlock()
   expect(reload).toHaveBeenCalledTimes(1)
 })
 
 test('releasing a block without a request does not reload', () => {
-  createRestartGate(reload).blockRestart()()
+  createRestartScheduler(reload).blockRestart()()
   expect(reload).not.toHaveBeenCalled()
 })
