@@ -164,7 +164,7 @@ describe('labels', () => {
     )
   })
 
-  it('alternate sides and show start times where there is room', () => {
+  it('alternate sides and show start times where there is space', () => {
     const { events, labels } = layOutDay(
       [8, 14, 20].map(hour => createDayEvent(hour, hour + 1)),
       { style: { ...getAppLayoutStyle(1), showsScale: false } },
@@ -202,7 +202,7 @@ describe('labels', () => {
 
   it('take a leader before a title is cut', () => {
     const input = createLayoutInput('circle', 'day', 0, 1)
-    // The dot is at the right edge of the circle, where only the inside has room for the title.
+    // The dot is at the right edge of the circle, where only the inside has space for the title.
     const events = [
       createDayEvent(10, 12),
       createDayEvent(10.75, 12, { title: 'Medication round' }),

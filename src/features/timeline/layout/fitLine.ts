@@ -8,7 +8,7 @@ import type { TimelineLayoutInput } from './types'
 const MARGIN_RATIO_X = 0.115
 const MARGIN_RATIO_Y = 0.085
 
-/** A viewport up to this width has no room for names on both sides of the drawing. */
+/** A viewport up to this width has no space for names on both sides of the drawing. */
 const MAX_NARROW_WIDTH = 200
 
 /** The width of a column of shortened names, in font sizes. */
@@ -16,7 +16,7 @@ const LABEL_COLUMN_IN_EMS = 5.6
 
 /**
  * In a narrow viewport, returns an area at its left edge that leaves one column for names. A wide
- * drawing has room above and below it, and keeps `area`.
+ * drawing has space above and below it, and keeps `area`.
  */
 const leaveLabelColumn = (input: TimelineLayoutInput, area: Rect, clearance: number): Rect => {
   const { points, viewport, style } = input

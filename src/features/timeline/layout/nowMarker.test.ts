@@ -39,17 +39,17 @@ describe('placeNowMarker', () => {
   })
 
   describe.each(DRAWING_NAMES)('through a busy day on a %s', name => {
-    const moments = simulateDay(name)
+    const samples = simulateDay(name)
 
     it('never puts the tick across a name', () => {
-      const coveredLabels = moments.flatMap(({ layout, tick }) =>
+      const coveredLabels = samples.flatMap(({ layout, tick }) =>
         layout.labels.filter(label => strokeOverlapsRect([tick.from, tick.to], 1, label)),
       )
       expect(coveredLabels).toEqual([])
     })
 
     it('never puts the badge over text', () => {
-      const coveredRects = moments.flatMap(({ layout, badgeRect, visibleScaleMarks }) =>
+      const coveredRects = samples.flatMap(({ layout, badgeRect, visibleScaleMarks }) =>
         [...layout.labels, ...visibleScaleMarks.map(mark => mark.textRect)].filter(
           rect => badgeRect && rectsOverlap(rect, badgeRect),
         ),
@@ -57,8 +57,8 @@ describe('placeNowMarker', () => {
       expect(coveredRects).toEqual([])
     })
 
-    it('finds room for the badge most of the time', () => {
-      expect(moments.filter(moment => moment.badgeRect).length / moments.length).toBeGreaterThan(
+    it('finds space for the badge most of the time', () => {
+      expect(samples.filter(sample => sample.badgeRect).length / samples.length).toBeGreaterThan(
         0.8,
       )
     })

@@ -4,7 +4,7 @@ import type { Period } from '@/types/time'
 /**
  * Returns the latest event boundary at or before `now`, or `period.start` if there is none, so the
  * result changes only when an event starts or ends. It is `period.start - 1` before the period and
- * `period.end` after it: outside the window, where the layout keeps no room for a now tick.
+ * `period.end` after it: outside the window, where the layout keeps no space for a now tick.
  */
 export const getPriorityTime = (
   events: readonly TimelineEvent[],

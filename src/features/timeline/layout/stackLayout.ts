@@ -3,7 +3,7 @@ import type { Period } from '@/types/time'
 import { movePoint } from '@/utils/polyline'
 import { getDotSize } from './dots/dotSize'
 import { LaneAllocator } from './dots/LaneAllocator'
-import { createSlotTest } from './dots/slotTest'
+import { createSlotPredicate } from './dots/slotPredicate'
 import { fillStacks } from './dots/stackContents'
 import { FILL_RATIO, type StackSet } from './dots/stacks'
 import { fitStacks, getStackBaseOffset, getStackPitch } from './dots/stackSize'
@@ -15,7 +15,7 @@ import { labelHighlights } from './labels/highlights'
 import { getLabelLimit } from './labels/labelLimit'
 import { LabelPlacer } from './labels/LabelPlacer'
 import type { LabelOptions } from './labels/labelRequest'
-import { reserveNowMarker } from './nowMarkerRoom'
+import { reserveNowMarker } from './nowMarkerReservation'
 import { addDot, addLine, createObstacles } from './obstacles'
 import { placeScaleMarks } from './scale/scaleMarks'
 import type { LayoutContent, PlacedEvent, TimelineLayoutInput } from './types'
@@ -28,11 +28,11 @@ const LINE_WIDTH_RATIO = 0.7
 const LONG_EVENT_LANES = [0, -1]
 
 /** The corners of the boxes that cover a stack may be this far from it. */
-const STACK_STAIR_SIZE = 7
+const MAX_STACK_BOX_THICKNESS = 7
 
 /**
  * A dot joins the line only once its label is placed, so an earlier label could seem to be its own
- * without a leader. The few names of a year stand back, beyond its ring of months.
+ * without a leader. Labels of a year take longer leaders, which clear the month scale.
  */
 const getLabelOptions = ({ mode }: Period): LabelOptions => ({
   maxWidthInEms: mode === 'year' ? 11 : 9,
@@ -70,7 +70,7 @@ const placeLongEvents = (
 const addStacks = (grid: OccupancyGrid, { stacks, pitch }: StackSet): void => {
   for (const { base, direction, slotCount } of stacks) {
     const top = movePoint(base, direction, (slotCount - 1) * pitch)
-    fillSegment(grid, base, top, (FILL_RATIO * pitch) / 2, STACK_STAIR_SIZE)
+    fillSegment(grid, base, top, (FILL_RATIO * pitch) / 2, MAX_STACK_BOX_THICKNESS)
   }
 }
 
@@ -96,7 +96,7 @@ export const getStackContent = (
 
   const fractions = getStartFractions(events, period)
   const pitch = getStackPitch(track, viewport, events.length)
-  const isBlocked = createSlotTest(input, track, longDots, (FILL_RATIO * pitch) / 2)
+  const isBlocked = createSlotPredicate(input, track, longDots, (FILL_RATIO * pitch) / 2)
   const baseOffset = getStackBaseOffset(size.radius, pitch)
   const stackSet = fitStacks(track, viewport, isBlocked, fractions, pitch, baseOffset)
 

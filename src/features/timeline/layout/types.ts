@@ -3,7 +3,7 @@ import type { Point, Rect, Size } from '@/types/geometry'
 import type { Period } from '@/types/time'
 import type { FormatOptions } from '@/utils/dateFormat'
 
-/** Sizes in points, and the annotations that a surface has room for. */
+/** Sizes in points, and the annotations that a surface has space for. */
 export interface LayoutStyle {
   lineWidth: number
   maxDotRadius: number
@@ -12,9 +12,9 @@ export interface LayoutStyle {
   fontScale: number
   showsScale: boolean
   showsStartTimes: boolean
-  /** False leaves no room for names, so that the drawing fills the viewport. */
+  /** False leaves no space for names, so that the drawing fills the viewport. */
   showsLabels: boolean
-  /** True keeps room for the time beside the now tick. */
+  /** True keeps space for the time beside the now tick. */
   showsNowBadge: boolean
   /** Kept free of text and stacks at the left and right edges of the viewport. */
   sideMargin?: number
@@ -97,7 +97,7 @@ export interface TimelineLayout {
   tailWidth: number
   labels: readonly PlacedLabel[]
   scaleMarks: readonly PlacedScaleMark[]
-  /** Room that labels leave for the now badge, in case it has none directly beside the tick. */
+  /** Space that labels leave for the now badge, in case it has none directly beside the tick. */
   nowBadgeRects: readonly Rect[]
 }
 

@@ -52,7 +52,7 @@ const createBars = (
 }
 
 /**
- * Deals `events` to the stacks in order. An event in `lineDots` keeps its dot on the line, and the
+ * Assigns `events` to the stacks in order. An event in `lineDots` keeps its dot on the line, and the
  * rest of its stack closes up. With more than one event per slot, bars replace the dots.
  */
 export const fillStacks = (

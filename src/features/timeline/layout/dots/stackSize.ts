@@ -2,7 +2,7 @@ import type { Size } from '@/types/geometry'
 import { getPointAtFraction } from '@/utils/polyline'
 import { clampValue } from '../geometry/rects'
 import type { Track } from '../geometry/track'
-import type { SlotTest } from './slotTest'
+import type { SlotPredicate } from './slotPredicate'
 import { buildStacks, FILL_RATIO, type StackSet } from './stacks'
 
 /** Above this number of events, bars replace dots. */
@@ -33,14 +33,14 @@ export const getStackBaseOffset = (radius: number, pitch: number): number =>
 export const fitStacks = (
   track: Track,
   viewport: Size,
-  isSlotBlocked: SlotTest,
+  isSlotBlocked: SlotPredicate,
   fractions: Float64Array,
   initialPitch: number,
   baseOffset: number,
 ): StackSet => {
   const shorterSide = Math.min(viewport.width, viewport.height)
   const maxOffset = baseOffset + MAX_HEIGHT_RATIO * shorterSide
-  const build = (pitch: number, eventsPerSlot: number): StackSet =>
+  const buildStackSet = (pitch: number, eventsPerSlot: number): StackSet =>
     buildStacks(track, viewport, isSlotBlocked, fractions, {
       pitch,
       eventsPerSlot,
@@ -50,22 +50,22 @@ export const fitStacks = (
 
   if (fractions.length <= MAX_DOT_COUNT) {
     for (let pitch = initialPitch; pitch >= MIN_PITCH; pitch *= SHRINK_RATIO) {
-      const stackSet = build(pitch, 1)
+      const stackSet = buildStackSet(pitch, 1)
       if (stackSet.overflowCount === 0) return stackSet
     }
   }
 
   const meanSlotCount = (MEAN_HEIGHT_RATIO * shorterSide * track.length) / initialPitch ** 2
-  let stackSet = build(
+  let stackSet = buildStackSet(
     initialPitch,
     Math.max(2, Math.ceil(fractions.length / Math.max(1, meanSlotCount))),
   )
   while (stackSet.overflowCount > 0 && stackSet.stacks.length > 0) {
-    stackSet = build(initialPitch, 2 * stackSet.eventsPerSlot)
+    stackSet = buildStackSet(initialPitch, 2 * stackSet.eventsPerSlot)
   }
   if (stackSet.overflowCount === 0) return stackSet
 
-  // The viewport has no room beside the line, so one bar on the line holds every event.
+  // The viewport has no space beside the line, so one bar on the line holds every event.
   const base = getPointAtFraction(track.line, 0.5)
   const stack = {
     base,

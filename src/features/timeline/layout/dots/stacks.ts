@@ -2,7 +2,7 @@ import type { Point, Size } from '@/types/geometry'
 import { getNormalAtFraction, getPointAtFraction, movePoint } from '@/utils/polyline'
 import { PointIndex } from '../geometry/PointIndex'
 import { getOuterSide, type Track } from '../geometry/track'
-import type { SlotTest } from './slotTest'
+import type { SlotPredicate } from './slotPredicate'
 
 /** A row of slots along a normal of the line. */
 export interface Stack {
@@ -51,7 +51,7 @@ const INNER_SIDE_PENALTY = 2
 export const buildStacks = (
   track: Track,
   viewport: Size,
-  isSlotBlocked: SlotTest,
+  isSlotBlocked: SlotPredicate,
   fractions: Float64Array,
   options: StackOptions,
 ): StackSet => {

@@ -2,7 +2,7 @@ import type { Point, Rect, Size } from '@/types/geometry'
 import type { OccupancyGrid } from './OccupancyGrid'
 
 /** A diagonal stroke is covered with boxes whose shorter side is about this long. */
-const STAIR_SIZE = 6
+const MAX_BOX_THICKNESS = 6
 
 /** Keeps an edge that lies exactly on a cell boundary out of the next cell. */
 const EDGE_EPSILON = 0.001
@@ -37,11 +37,11 @@ export const fillSegment = (
   from: Point,
   to: Point,
   radius: number,
-  stairSize = STAIR_SIZE,
+  maxBoxThickness = MAX_BOX_THICKNESS,
 ): void => {
   const deltaX = to.x - from.x
   const deltaY = to.y - from.y
-  const boxCount = Math.ceil(Math.min(Math.abs(deltaX), Math.abs(deltaY)) / stairSize) || 1
+  const boxCount = Math.ceil(Math.min(Math.abs(deltaX), Math.abs(deltaY)) / maxBoxThickness) || 1
   const stepX = deltaX / boxCount
   const stepY = deltaY / boxCount
   const width = Math.abs(stepX) + 2 * radius
@@ -72,7 +72,8 @@ export const fillPolyline = (
       const nextRight = x > right ? x : right
       const nextTop = y < top ? y : top
       const nextBottom = y > bottom ? y : bottom
-      if (nextRight - nextLeft > STAIR_SIZE && nextBottom - nextTop > STAIR_SIZE) break
+      if (nextRight - nextLeft > MAX_BOX_THICKNESS && nextBottom - nextTop > MAX_BOX_THICKNESS)
+        break
       left = nextLeft
       right = nextRight
       top = nextTop

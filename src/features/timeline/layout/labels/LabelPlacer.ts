@@ -7,7 +7,7 @@ import { addLabel, createFallbackObstacles, fillLabelForText, type Obstacles } f
 import { measureText } from '../text/textWidth'
 import type { PlacedEvent, PlacedLabel, TimelineLayoutInput } from '../types'
 import { getTallerRect, getWidenedRect } from './labelGrowth'
-import { getRoomRatio } from './labelLimit'
+import { getAreaRatio } from './labelLimit'
 import {
   addTimeRow,
   createLabelRequest,
@@ -107,8 +107,8 @@ export class LabelPlacer {
     alternative: LabelPosition | null,
   ): LabelPosition | null {
     const { fontSize } = this.metrics.title
-    // A label that can be left out takes a shorter leader where the room is small.
-    const reachRatio = options.allowsCrossing ? 1 : Math.sqrt(getRoomRatio(this.input))
+    // A label that can be left out takes a shorter leader in a small viewport.
+    const reachRatio = options.allowsCrossing ? 1 : Math.sqrt(getAreaRatio(this.input))
     const position = findLeaderPosition(
       request,
       this.obstacles.forLeaders,

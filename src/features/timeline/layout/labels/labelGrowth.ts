@@ -10,7 +10,7 @@ const MAX_WIDTH_IN_EMS = 17
 const LEFT_SHARES = { left: 0, center: 0.5, right: 1 }
 
 /** Returns the free widths beside a label that `grid` holds, on the sides away from its dot. */
-const measureRoom = (label: PlacedLabel, grid: OccupancyGrid, reach: number) => {
+const measureFreeWidths = (label: PlacedLabel, grid: OccupancyGrid, reach: number) => {
   const { x, y, width, height, align } = label
   const bottom = y + height - 1
   // Each span starts in the first cell beyond the label's own.
@@ -19,13 +19,13 @@ const measureRoom = (label: PlacedLabel, grid: OccupancyGrid, reach: number) => 
   const rightSpan =
     align !== 'right' && grid.findSpan(x + width + LABEL_PADDING + 1, y, bottom, 0, reach)
   return {
-    leftRoom: leftSpan ? Math.max(0, x - leftSpan.left - TEXT_GAP) : 0,
-    rightRoom: rightSpan ? Math.max(0, rightSpan.right - TEXT_GAP - x - width) : 0,
+    leftFreeWidth: leftSpan ? Math.max(0, x - leftSpan.left - TEXT_GAP) : 0,
+    rightFreeWidth: rightSpan ? Math.max(0, rightSpan.right - TEXT_GAP - x - width) : 0,
   }
 }
 
 /**
- * Returns the rectangle of a truncated `label`, widened into the free room. If the title still does
+ * Returns the rectangle of a truncated `label`, widened into the free space. If the title still does
  * not fit, the rectangle ends at a whole character, so that no gap is left beside the dot.
  */
 export const getWidenedRect = (
@@ -35,14 +35,15 @@ export const getWidenedRect = (
   grid: OccupancyGrid,
 ): Rect => {
   const maxWidth = Math.min(titleWidth, Math.round(MAX_WIDTH_IN_EMS * metrics.fontSize))
-  const { leftRoom, rightRoom } = measureRoom(label, grid, maxWidth)
-  const roomWidth = Math.min(maxWidth, label.width + leftRoom + rightRoom)
+  const { leftFreeWidth, rightFreeWidth } = measureFreeWidths(label, grid, maxWidth)
+  const availableWidth = Math.min(maxWidth, label.width + leftFreeWidth + rightFreeWidth)
   const width =
-    roomWidth < titleWidth
-      ? measureTruncatedText(label.event.title, roomWidth, metrics)
+    availableWidth < titleWidth
+      ? measureTruncatedText(label.event.title, availableWidth, metrics)
       : titleWidth
   const growth = width - label.width
-  const leftShare = growth > 0 ? leftRoom / (leftRoom + rightRoom) : LEFT_SHARES[label.align]
+  const leftShare =
+    growth > 0 ? leftFreeWidth / (leftFreeWidth + rightFreeWidth) : LEFT_SHARES[label.align]
   return { x: label.x - Math.round(growth * leftShare), y: label.y, width, height: label.height }
 }
 

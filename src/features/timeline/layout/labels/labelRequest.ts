@@ -11,7 +11,7 @@ export interface LabelMetrics {
 }
 
 export interface LabelOptions {
-  /** The width to claim at first, in font sizes. Labels widen later into the room that is left. */
+  /** The width to claim at first, in font sizes. Labels widen later into the space that is left. */
   maxWidthInEms: number
   /** The greatest distance from the dot, in font sizes. */
   reachInEms: number
@@ -19,7 +19,7 @@ export interface LabelOptions {
   sideCost: number
   /** Overrides the cost of cutting the title, in points of distance. */
   truncationCost?: number
-  /** Claims room for the start time at once. Otherwise it is added later where it fits. */
+  /** Claims space for the start time at once. Otherwise it is added later where it fits. */
   includesTime?: boolean
   /** Requires a leader of at least this length. */
   minLeaderLength?: number
@@ -71,7 +71,7 @@ export const createLabelRequest = (
   }
 }
 
-/** Returns `request` with a row for `timeText`. A title is not cut to make room for its time. */
+/** Returns `request` with a row for `timeText`. A title is not cut to make space for its time. */
 export const addTimeRow = (
   request: LabelRequest,
   timeText: string,

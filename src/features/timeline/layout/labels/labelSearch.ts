@@ -17,7 +17,7 @@ export interface LabelRequest {
   minLeaderLength: number
   /** The cost of being narrower than `width` at all. */
   truncationCost: number
-  /** The label is as wide as there is room, between `minWidth` and `width`. */
+  /** The label is as wide as there is space, between `minWidth` and `width`. */
   minWidth: number
   width: number
   height: number

@@ -3,7 +3,7 @@ import type { TimelineLayoutInput } from '../types'
 import { getLabelMetrics, type LabelOptions } from './labelRequest'
 import { countTierRows, isFlat } from './tiers'
 
-/** Strategies, from the most generous to the one that fits the most names. */
+/** Strategies, from the one with the widest labels to the one that fits the most names. */
 const SPACIOUS: LabelOptions = {
   maxWidthInEms: 12,
   reachInEms: 8,
@@ -21,7 +21,7 @@ const CROWDED: LabelOptions = { maxWidthInEms: 7.5, reachInEms: 8, sideCost: 4 }
 export const MINIMAL: LabelOptions = { maxWidthInEms: 0, reachInEms: 8, sideCost: 4 }
 const DISTANT: LabelOptions = { ...MINIMAL, reachInEms: 12, allowsCrossing: true }
 
-/** For a viewport so full that the first label cannot be wider than the others. */
+/** Like `DISTANT`, but the first label is no wider than the others. Compared by identity. */
 export const PACKED: LabelOptions = { ...DISTANT }
 
 const FIRST_LABEL_OPTIONS = { maxWidthInEms: 14, truncationCost: 200, allowsCrossing: true }

@@ -19,7 +19,7 @@ const TEXT_PADDING = 2
 
 /**
  * Places the scale and adds it to `obstacles`. `preferredSide` is 1 for the outside of the line and
- * -1 for the inside. A mark with no room on either side is left out.
+ * -1 for the inside. A mark with no space on either side is left out.
  */
 export const placeScaleMarks = (
   { period, style, formatOptions }: TimelineLayoutInput,

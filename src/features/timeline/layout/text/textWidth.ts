@@ -12,12 +12,12 @@ const TABLE_SIZE = 0x2100
 const ELLIPSIS_CODE = 0x2026
 
 /** Covers positive kerning and the rounding of glyph positions to pixels. */
-const SLACK_RATIO = 1.015
-const SLACK = 0.5
+const WIDTH_MARGIN_RATIO = 1.015
+const WIDTH_MARGIN = 0.5
 
 /**
  * Upper estimates for the characters that system fonts render, as [last code unit, advance].
- * A surrogate pair, which is usually an emoji, is charged to its first half.
+ * A surrogate pair, which is usually an emoji, is counted at its high surrogate.
  */
 const FALLBACK_ADVANCES = [
   [0x02ff, 750], // Extended Latin
@@ -68,7 +68,7 @@ export const getTextMetrics = (
 })
 
 const toWidth = (advance: number, metrics: TextMetrics): number =>
-  Math.ceil((advance / 1000) * metrics.fontSize * SLACK_RATIO + SLACK)
+  Math.ceil((advance / 1000) * metrics.fontSize * WIDTH_MARGIN_RATIO + WIDTH_MARGIN)
 
 /** Returns a whole number of points in which `text` fits on one line. */
 export const measureText = (text: string, metrics: TextMetrics): number => {
@@ -101,7 +101,9 @@ export const measureTruncatedText = (
   metrics: TextMetrics,
 ): number => {
   const { advances } = metrics
-  const maxAdvance = Math.round(((maxWidth - SLACK) * 1000) / (metrics.fontSize * SLACK_RATIO))
+  const maxAdvance = Math.round(
+    ((maxWidth - WIDTH_MARGIN) * 1000) / (metrics.fontSize * WIDTH_MARGIN_RATIO),
+  )
   let advance = advances[ELLIPSIS_CODE]
   for (let index = 0; index < text.length; index++) {
     const code = text.charCodeAt(index)

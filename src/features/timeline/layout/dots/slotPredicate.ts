@@ -7,15 +7,15 @@ import type { PlacedEvent, TimelineLayoutInput } from '../types'
 import { isOnLine } from './tails'
 
 /** Tells whether a stacked dot cannot be centred at a position. */
-export type SlotTest = (x: number, y: number) => boolean
+export type SlotPredicate = (x: number, y: number) => boolean
 
 /** Keeps stacked dots of `radius` off the edges of the viewport, the line and `lineDots`. */
-export const createSlotTest = (
+export const createSlotPredicate = (
   input: TimelineLayoutInput,
   track: Track,
   lineDots: readonly PlacedEvent[],
   radius: number,
-): SlotTest => {
+): SlotPredicate => {
   const { width, height } = input.viewport
   const grid = createGrid(input)
   grid.fillBox(0, 0, width, radius)

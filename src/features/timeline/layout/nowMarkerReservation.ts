@@ -11,7 +11,7 @@ import type { TimelineLayoutInput } from './types'
 /** The distance between the positions of the tick that are kept free. */
 const TICK_SPACING = 10
 
-/** Room for the badge is kept this far inside each end of the stretch, where labels crowd it. */
+/** Space for the badge is kept this far inside each end of the tick’s range, where labels are densest. */
 const BADGE_INSET = 20
 
 const getNextBoundary = ({ period, priorityTime, events }: TimelineLayoutInput): number => {
@@ -43,7 +43,7 @@ const reserveBadge = (
 
 /**
  * Keeps text away from every position of the now tick between `priorityTime` and the next event
- * boundary, so that labels need not move with the minute. Returns the room kept for the badge.
+ * boundary, so that labels need not move with the minute. Returns the space kept for the badge.
  */
 export const reserveNowMarker = (
   input: TimelineLayoutInput,
@@ -54,8 +54,8 @@ export const reserveNowMarker = (
   if (!containsTime(period, priorityTime)) return []
   const startFraction = getFraction(period, priorityTime)
   const span = getFraction(period, getNextBoundary(input)) - startFraction
-  const stretch = span * track.length
-  const stepCount = Math.ceil(stretch / TICK_SPACING) || 1
+  const spanLength = span * track.length
+  const stepCount = Math.ceil(spanLength / TICK_SPACING) || 1
   const reach = style.tickLength / 2 - 1
   for (let step = 0; step <= stepCount; step++) {
     const fraction = startFraction + (span * step) / stepCount
