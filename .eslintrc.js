@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs')
+
 /** Directories of src/, highest first. Each may import only those listed after it. */
 const LAYERS = [
   'navigation',
@@ -18,17 +20,18 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
   message: 'Imports run downward; see LAYERS in .eslintrc.js.',
 }))
 
+const featureZones = readdirSync(`${__dirname}/src/features`).map(feature => ({
+  target: `./src/features/${feature}`,
+  from: './src/features',
+  except: [`./${feature}`, './timeline'],
+  message: 'A feature may import no other feature except timeline.',
+}))
+
 const boundaryZones = [
   {
     target: ['./src', './App.tsx', './index.js'],
     from: ['./dev', './test', './bench'],
     message: 'The phone app must not import development code.',
-  },
-  {
-    target: './src/features/timeline',
-    from: './src/features',
-    except: ['./timeline'],
-    message: 'The timeline feature must not import other features.',
   },
   {
     target: ['./App.tsx', './dev', ...LAYERS.slice(0, 5).map(layer => `./src/${layer}`)],
@@ -49,7 +52,10 @@ module.exports = {
   rules: {
     curly: ['error', 'multi-line'],
     'import/no-cycle': ['error', { ignoreExternal: true }],
-    'import/no-restricted-paths': ['error', { zones: [...layerZones, ...boundaryZones] }],
+    'import/no-restricted-paths': [
+      'error',
+      { zones: [...layerZones, ...featureZones, ...boundaryZones] },
+    ],
     'import/order': [
       'error',
       {

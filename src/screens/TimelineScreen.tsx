@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { EDGES_WITHOUT_BOTTOM, Screen } from '@/components/Screen'
-import { PeriodAgendaSheet } from '@/features/agenda/PeriodAgendaSheet'
+import { PeriodAgendaSheet } from '@/features/event/agenda/PeriodAgendaSheet'
 import { EventSheet } from '@/features/event/details/EventSheet'
 import { MonthSheet } from '@/features/month/MonthSheet'
 import { PermissionPanel } from '@/features/permission/PermissionPanel'

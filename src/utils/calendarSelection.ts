@@ -46,3 +46,31 @@ export const reconcileSelection = (
   const remainingCalendars = getSelectedCalendars(calendars, selection)
   return remainingCalendars.length > 0 ? createSelection(remainingCalendars) : selection
 }
+
+interface SelectionState {
+  calendars: readonly CalendarRef[]
+  selectedCalendars: readonly CalendarRef[]
+}
+
+export const getCalendarIds = (calendars: readonly CalendarRef[]): Set<string> =>
+  new Set(calendars.map(calendar => calendar.id))
+
+/**
+ * Deselects `targets` if all of them are selected, and selects them otherwise. The first target
+ * stays selected if no other calendar would, because an empty selection means every calendar.
+ */
+export const toggleCalendars = (
+  { calendars, selectedCalendars }: SelectionState,
+  targets: readonly CalendarRef[],
+): CalendarSelection => {
+  const selectedIds = getCalendarIds(selectedCalendars)
+  const shouldSelect = targets.some(target => !selectedIds.has(target.id))
+  for (const { id } of targets) {
+    if (shouldSelect) selectedIds.add(id)
+    else selectedIds.delete(id)
+  }
+  if (selectedIds.size === 0) selectedIds.add(targets[0].id)
+
+  const selection = calendars.filter(calendar => selectedIds.has(calendar.id))
+  return selection.length === calendars.length ? SELECT_ALL_CALENDARS : createSelection(selection)
+}

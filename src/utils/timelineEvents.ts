@@ -1,6 +1,7 @@
 import type { CalendarRef, EventRef, TimelineEvent } from '@/types/calendar'
 import { parseDateKey } from './dateKey'
 import { truncateText } from './text'
+import { getCalendarIds } from './calendarSelection'
 
 const MAX_TEXT_LENGTH = 500
 
@@ -57,7 +58,7 @@ export const getVisibleEvents = (
   selectedCalendars: readonly CalendarRef[],
   hideDuplicates: boolean,
 ): TimelineEvent[] => {
-  const calendarIds = new Set(selectedCalendars.map(calendar => calendar.id))
+  const calendarIds = getCalendarIds(selectedCalendars)
   const selectedEvents = events.filter(event => calendarIds.has(event.calendarId))
   return hideDuplicates ? removeDuplicates(selectedEvents) : selectedEvents
 }

@@ -1,7 +1,7 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off'
 import { Banner } from '@/components/Banner'
 import { useCalendarStore } from '@/store/appContext'
-import { useCalendarAccessAction } from './useCalendarAccessAction'
+import { useCalendarAccessAction } from '@/store/useCalendarAccessAction'
 
 export const PermissionPanel = () => {
   const isRestricted = useCalendarStore(state => state.access === 'restricted')

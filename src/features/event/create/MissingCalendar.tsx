@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { View } from 'react-native'
 import { Banner } from '@/components/Banner'
 import { FormRow } from '@/components/FormRow'
-import { useCalendarAccessAction } from '@/features/permission/useCalendarAccessAction'
+import { useCalendarAccessAction } from '@/store/useCalendarAccessAction'
 import { useCalendarStore } from '@/store/appContext'
 import type { CalendarState } from '@/store/calendarStore'
 

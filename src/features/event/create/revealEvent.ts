@@ -1,5 +1,4 @@
 import { AccessibilityInfo } from 'react-native'
-import { toggleCalendars } from '@/features/settings/calendars/checklistSelection'
 import type { AppStores } from '@/store/createAppStores'
 import type { Notice } from '@/store/noticeStore'
 import type { CalendarRef } from '@/types/calendar'
@@ -7,6 +6,7 @@ import { getDateAt, getPeriod } from '@/utils/period'
 import { truncateText } from '@/utils/text'
 import { overlapsRange } from '@/utils/timeRange'
 import type { Schedule } from './schedule'
+import { toggleCalendars } from '@/utils/calendarSelection'
 
 const MAX_CALENDAR_TITLE_LENGTH = 40
 

@@ -6,9 +6,9 @@ import { StatusCard } from '../components/StatusCard'
 import { filterAccounts, groupByAccount } from './accounts'
 import { AccountSection } from './AccountSection'
 import { ChecklistHeading } from './ChecklistHeading'
-import { getCalendarIds } from './checklistSelection'
 import { ChecklistStatus } from './ChecklistStatus'
 import { GoogleSharingHint } from './GoogleSharingHint'
+import { getCalendarIds } from '@/utils/calendarSelection'
 
 const MAX_QUOTED_QUERY_LENGTH = 40
 

@@ -2,7 +2,7 @@ import { useCallback } from 'react'
 import { useAppStores } from '@/store/appContext'
 import type { CalendarRef } from '@/types/calendar'
 import { playHaptic } from '@/utils/haptics'
-import { toggleCalendars } from './checklistSelection'
+import { toggleCalendars } from '@/utils/calendarSelection'
 
 export type ToggleCalendars = (targets: readonly CalendarRef[]) => void
 

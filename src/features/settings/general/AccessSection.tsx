@@ -1,5 +1,5 @@
 import { FormRow } from '@/components/FormRow'
-import { useCalendarAccessAction } from '@/features/permission/useCalendarAccessAction'
+import { useCalendarAccessAction } from '@/store/useCalendarAccessAction'
 import { useCalendarStore } from '@/store/appContext'
 import type { AccessStatus } from '@/types/calendar'
 import { ActionRow } from '../components/ActionRow'

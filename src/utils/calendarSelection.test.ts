@@ -1,7 +1,6 @@
 import fc from 'fast-check'
-import { getSelectedCalendars, SELECT_ALL_CALENDARS } from '@/utils/calendarSelection'
-import { createCalendar } from '../../../../test/builders'
-import { toggleCalendars } from './checklistSelection'
+import { getSelectedCalendars, SELECT_ALL_CALENDARS, toggleCalendars } from './calendarSelection'
+import { createCalendar } from '../../test/builders'
 
 const calendars = ['Home', 'Health', 'Work'].map(title => createCalendar(title))
 const [home, health, work] = calendars

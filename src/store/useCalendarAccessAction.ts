@@ -1,4 +1,4 @@
-import { useCalendarStore, useNoticeStore, useServices } from '@/store/appContext'
+import { useCalendarStore, useNoticeStore, useServices } from './appContext'
 
 export interface CalendarAccessAction {
   label: string

@@ -1,7 +1,11 @@
 import { toDateKey } from '@/utils/dateKey'
 import { getPeriod } from '@/utils/period'
 import { MINUTE_MS } from '@/utils/timeRange'
-import { createTimelineEvent, DEFAULT_NOW, DEFAULT_PERIOD_SETTINGS } from '../../../test/builders'
+import {
+  createTimelineEvent,
+  DEFAULT_NOW,
+  DEFAULT_PERIOD_SETTINGS,
+} from '../../../../test/builders'
 import { countPastItems, listByDate, listWithGaps } from './agendaItems'
 
 const describeItem = item => {
