@@ -8,7 +8,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { useLayoutEffect, useRef, useState } from 'react'
 import { IconButton } from '@/components/IconButton'
 import type { DatePickerProps } from '@/services/Services'
-import { WEEKDAY_NAMES } from '@/utils/dateFormat'
+import { formatTwelveHour, WEEKDAY_NAMES } from '@/utils/dateFormat'
 
 const WHEEL_ROW_HEIGHT = 36
 
@@ -85,8 +85,6 @@ const Wheel = ({ label, options, selectedIndex, onSelect }: WheelProps) => {
 }
 
 const formatTwoDigits = (value: number): string => String(value).padStart(2, '0')
-
-const formatTwelveHour = (hour: number): string => `${hour % 12 || 12} ${hour < 12 ? 'AM' : 'PM'}`
 
 const TimeWheels = ({ value, uses24HourClock, onChange }: DatePickerProps) => (
   <div className="time-picker" dir="ltr">

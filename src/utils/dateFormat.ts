@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format'
+import { isSameMonth } from 'date-fns/isSameMonth'
 import type { RegionalSettings, Weekday } from '@/types/time'
 import { MINUTE_MS } from './timeRange'
 
@@ -7,7 +8,6 @@ export type FormatOptions = Pick<RegionalSettings, 'uses24HourClock' | 'isMonthF
 /** date-fns patterns: day first, then month first. */
 const DATE_PATTERNS = {
   dayMonth: ['d MMMM', 'MMMM d'],
-  dayMonthYear: ['d MMMM yyyy', 'MMMM d, yyyy'],
   shortDayMonth: ['d MMM', 'MMM d'],
   shortDayMonthYear: ['d MMM yyyy', 'MMM d, yyyy'],
   weekdayDayMonth: ['EEEE d MMMM', 'EEEE, MMMM d'],
@@ -27,8 +27,31 @@ export const WEEKDAY_NAMES: Record<Weekday, string> = {
   6: 'Saturday',
 }
 
+export const getWeekdayName = (time: number | Date): string =>
+  WEEKDAY_NAMES[new Date(time).getDay() as Weekday]
+
 export const formatDate = (time: number | Date, style: DateStyle, options: FormatOptions): string =>
   format(time, DATE_PATTERNS[style][options.isMonthFirst ? 1 : 0])
+
+/** Returns "8 – 14 Feb", "Feb 8 – 14" or "29 Mar – 4 Apr". `separator` applies within one month. */
+export const formatDateRange = (
+  first: number,
+  last: number,
+  options: FormatOptions,
+  separator = ' – ',
+): string => {
+  const firstText = formatDate(first, 'shortDayMonth', options)
+  const lastText = formatDate(last, 'shortDayMonth', options)
+  if (!isSameMonth(first, last)) return `${firstText} – ${lastText}`
+  return options.isMonthFirst
+    ? `${firstText}${separator}${new Date(last).getDate()}`
+    : `${new Date(first).getDate()}${separator}${lastText}`
+}
+
+const getMeridiem = (hour: number): string => (hour % 24 < 12 ? 'AM' : 'PM')
+
+/** Returns "7 AM". `hour` 24 reads "12 AM". */
+export const formatTwelveHour = (hour: number): string => `${hour % 12 || 12} ${getMeridiem(hour)}`
 
 const padNumber = (value: number): string => String(value).padStart(2, '0')
 
@@ -36,7 +59,7 @@ const padNumber = (value: number): string => String(value).padStart(2, '0')
 export const formatClockTime = (hour: number, minute: number, options: FormatOptions): string =>
   options.uses24HourClock
     ? `${padNumber(hour)}:${padNumber(minute)}`
-    : `${hour % 12 || 12}:${padNumber(minute)} ${hour % 24 < 12 ? 'AM' : 'PM'}`
+    : `${hour % 12 || 12}:${padNumber(minute)} ${getMeridiem(hour)}`
 
 export const formatTime = (time: number | Date, options: FormatOptions): string => {
   const date = new Date(time)

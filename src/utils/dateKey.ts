@@ -14,5 +14,8 @@ export const parseDateKey = (date: DateKey, hour = 0): Date => {
   return new Date(year, month - 1, day, hour)
 }
 
+/** Returns noon on `date`. Daylight saving never skips noon, so date arithmetic uses it. */
+export const getNoon = (date: DateKey): Date => parseDateKey(date, 12)
+
 export const addDaysToDateKey = (date: DateKey, dayCount: number): DateKey =>
-  toDateKey(addDays(parseDateKey(date, 12), dayCount))
+  toDateKey(addDays(getNoon(date), dayCount))

@@ -8,11 +8,8 @@ import { startOfYear } from 'date-fns/startOfYear'
 import type { Mode } from '@/types/mode'
 import type { DayHours, PeriodSettings } from '@/types/settings'
 import type { DateKey, Period, Weekday } from '@/types/time'
-import { addDaysToDateKey, parseDateKey, toDateKey } from './dateKey'
+import { addDaysToDateKey, getNoon, parseDateKey, toDateKey } from './dateKey'
 import { HOUR_MS } from './timeRange'
-
-/** Date arithmetic runs at noon, which daylight saving never skips. */
-const NOON = 12
 
 const ADD_PERIODS = { day: addDays, week: addWeeks, month: addMonths, year: addYears }
 
@@ -20,10 +17,10 @@ const getTime = (date: DateKey, hour = 0): number => parseDateKey(date, hour).ge
 
 /** Moves `date` by `periodCount` days, weeks, months or years. */
 export const shiftDate = (mode: Mode, date: DateKey, periodCount: number): DateKey =>
-  toDateKey(ADD_PERIODS[mode](parseDateKey(date, NOON), periodCount))
+  toDateKey(ADD_PERIODS[mode](getNoon(date), periodCount))
 
 const getFirstDate = (mode: Exclude<Mode, 'day'>, date: DateKey, weekStart: Weekday): DateKey => {
-  const noon = parseDateKey(date, NOON)
+  const noon = getNoon(date)
   if (mode === 'week') return toDateKey(startOfWeek(noon, { weekStartsOn: weekStart }))
   return toDateKey(mode === 'month' ? startOfMonth(noon) : startOfYear(noon))
 }

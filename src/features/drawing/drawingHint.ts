@@ -1,7 +1,5 @@
-import type { Period, Weekday } from '@/types/time'
-import { formatTime, WEEKDAY_NAMES, type FormatOptions } from '@/utils/dateFormat'
-
-const getWeekdayName = (time: number): string => WEEKDAY_NAMES[new Date(time).getDay() as Weekday]
+import type { Period } from '@/types/time'
+import { type FormatOptions, formatTime, getWeekdayName } from '@/utils/dateFormat'
 
 /** Says what the two ends of the line stand for. */
 export const getDrawingHint = ({ mode, start, end }: Period, options: FormatOptions): string => {

@@ -1,26 +1,14 @@
 import { format } from 'date-fns/format'
 import { isSameDay } from 'date-fns/isSameDay'
-import { isSameMonth } from 'date-fns/isSameMonth'
 import { isSameYear } from 'date-fns/isSameYear'
 import type { RangeEvents } from '@/store/useRangeEvents'
 import type { Period } from '@/types/time'
-import { formatDate, type FormatOptions } from '@/utils/dateFormat'
+import { formatDate, formatDateRange, type FormatOptions } from '@/utils/dateFormat'
 import { formatCount } from '@/utils/text'
 
 export interface PeriodTitle {
   title: string
   subtitle: string
-}
-
-/** Returns "8 – 14 Feb", "Feb 8 – 14" or "29 Mar – 4 Apr". */
-const formatDateRange = (first: number, last: number, options: FormatOptions): string => {
-  const [firstText, lastText] = [first, last].map(time =>
-    formatDate(time, 'shortDayMonth', options),
-  )
-  if (!isSameMonth(first, last)) return `${firstText} – ${lastText}`
-  return options.isMonthFirst
-    ? `${firstText} – ${format(last, 'd')}`
-    : `${format(first, 'd')} – ${lastText}`
 }
 
 const getDayTitle = ({ start, end }: Period, now: number, options: FormatOptions): PeriodTitle => {

@@ -3,12 +3,9 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 import type { Mode } from '@/types/mode'
 import type { DayHours } from '@/types/settings'
 import type { DateKey, TimeRange } from '@/types/time'
-import { addDaysToDateKey, parseDateKey, toDateKey } from '@/utils/dateKey'
+import { addDaysToDateKey, getNoon, parseDateKey, toDateKey } from '@/utils/dateKey'
 import { getDateAt } from '@/utils/period'
 import { HOUR_MS, MINUTE_MS } from '@/utils/timeRange'
-
-/** Daylight saving never skips noon, so it can stand for a date. */
-const NOON = 12
 
 /** `start` and `end` apply to a timed event; the dates apply while `allDay` is true. */
 export interface Schedule extends TimeRange {
@@ -19,8 +16,6 @@ export interface Schedule extends TimeRange {
 }
 
 export type ScheduleBound = 'start' | 'end'
-
-const getNoon = (date: DateKey): Date => parseDateKey(date, NOON)
 
 const countDays = (from: DateKey, to: DateKey): number =>
   differenceInCalendarDays(getNoon(to), getNoon(from))

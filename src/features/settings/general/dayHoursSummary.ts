@@ -1,5 +1,5 @@
 import type { DayHours } from '@/types/settings'
-import { formatClockTime, type FormatOptions } from '@/utils/dateFormat'
+import { formatClockTime, type FormatOptions, formatTwelveHour } from '@/utils/dateFormat'
 import { formatCount } from '@/utils/text'
 
 export const HOURS_PER_DAY = 24
@@ -20,7 +20,7 @@ export const getHourSpans = ({ dayStartHour, dayEndHour, endsNextDay }: DayHours
 
 /** Returns "07:00" or "7 AM". */
 export const formatHour = (hour: number, options: FormatOptions): string =>
-  formatClockTime(hour, 0, options).replace(':00 ', ' ')
+  options.uses24HourClock ? formatClockTime(hour, 0, options) : formatTwelveHour(hour)
 
 export const formatHourRange = (hours: DayHours, options: FormatOptions): string =>
   `${formatHour(hours.dayStartHour, options)} – ${formatHour(hours.dayEndHour, options)}`

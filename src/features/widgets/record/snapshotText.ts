@@ -1,8 +1,14 @@
 import { format } from 'date-fns/format'
 import type { TimelineEvent } from '@/types/calendar'
-import type { Period, Weekday } from '@/types/time'
-import { formatDate, formatTime, WEEKDAY_NAMES, type FormatOptions } from '@/utils/dateFormat'
-import { parseDateKey } from '@/utils/dateKey'
+import type { Period } from '@/types/time'
+import {
+  formatDate,
+  formatDateRange,
+  type FormatOptions,
+  formatTime,
+  getWeekdayName,
+} from '@/utils/dateFormat'
+import { getNoon } from '@/utils/dateKey'
 import { containsTime, DAY_MS } from '@/utils/timeRange'
 import type { Scene } from './types'
 
@@ -13,25 +19,14 @@ export const OPEN_TO_ALLOW_ACCESS = 'Open to allow access'
 /** Within this time a weekday name identifies a date. */
 const WEEKDAY_RANGE_MS = 6 * DAY_MS
 
-const getWeekdayName = (time: number | Date): string =>
-  WEEKDAY_NAMES[new Date(time).getDay() as Weekday]
-
-const formatWeek = ({ start, end }: Period, options: FormatOptions): string => {
-  const first = formatDate(start, 'shortDayMonth', options)
-  const last = formatDate(end - 1, 'shortDayMonth', options)
-  const [firstDate, lastDate] = [new Date(start).getDate(), new Date(end - 1).getDate()]
-  if (lastDate < firstDate) return `${first} – ${last}`
-  return options.isMonthFirst ? `${first}–${lastDate}` : `${firstDate}–${last}`
-}
-
 /** "Wed 10", "8–14 Feb", "February" or "2027". */
 export const formatPeriodName = (period: Period, options: FormatOptions): string => {
-  const date = parseDateKey(period.date, 12)
+  const date = getNoon(period.date)
   switch (period.mode) {
     case 'day':
       return `${getWeekdayName(date).slice(0, 3)} ${date.getDate()}`
     case 'week':
-      return formatWeek(period, options)
+      return formatDateRange(period.start, period.end - 1, options, '–')
     case 'month':
       return format(date, 'MMMM')
     case 'year':
@@ -46,7 +41,7 @@ export const getEmptyNote = (period: Period, dayStart: number): string =>
 export const formatSummary = ({ period, note, formatOptions }: Scene): string => {
   const periodName =
     period.mode === 'day'
-      ? formatDate(parseDateKey(period.date, 12), 'weekdayDayMonth', formatOptions)
+      ? formatDate(getNoon(period.date), 'weekdayDayMonth', formatOptions)
       : formatPeriodName(period, formatOptions)
   return note === null ? periodName : `${periodName}. ${note}`
 }

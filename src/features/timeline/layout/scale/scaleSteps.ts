@@ -1,7 +1,13 @@
 import { format } from 'date-fns/format'
 import type { Mode } from '@/types/mode'
-import type { Period, Weekday } from '@/types/time'
-import { formatDate, WEEKDAY_NAMES, type FormatOptions } from '@/utils/dateFormat'
+import type { Period } from '@/types/time'
+import {
+  formatDate,
+  type FormatOptions,
+  formatTwelveHour,
+  getWeekdayName,
+} from '@/utils/dateFormat'
+import { HOUR_MS } from '@/utils/timeRange'
 
 export interface ScaleStep {
   time: number
@@ -27,12 +33,12 @@ const getDayAfter = (start: Date, dayCount: number): Date =>
   new Date(start.getFullYear(), start.getMonth(), start.getDate() + dayCount)
 
 const formatHour = (hour: number, options: FormatOptions): string =>
-  options.uses24HourClock ? String(hour) : `${hour % 12 || 12} ${hour < 12 ? 'AM' : 'PM'}`
+  options.uses24HourClock ? String(hour) : formatTwelveHour(hour)
 
 const SCALE_UNITS: Record<Mode, ScaleUnit> = {
   day: {
     strides: [1, 2, 3, 4, 6, 12],
-    getCount: period => Math.round((period.end - period.start) / 3_600_000),
+    getCount: period => Math.round((period.end - period.start) / HOUR_MS),
     maxMarkCount: 7,
     minSpacing: 4.4,
     getDate: (start, index) =>
@@ -47,7 +53,7 @@ const SCALE_UNITS: Record<Mode, ScaleUnit> = {
     minSpacing: 3,
     getDate: getDayAfter,
     getOrdinal: (_, index) => index,
-    formatText: date => WEEKDAY_NAMES[date.getDay() as Weekday].slice(0, 3),
+    formatText: date => getWeekdayName(date).slice(0, 3),
   },
   month: {
     strides: [7, 14],
