@@ -1,4 +1,4 @@
-import type { Point, Rect } from '@/types/geometry'
+import type { Point, Rect, Size } from '@/types/geometry'
 
 export const getDistance = (from: Point, to: Point): number => {
   const deltaX = to.x - from.x
@@ -116,6 +116,12 @@ export const fitPolyline = (points: readonly Point[], rect: Rect): Point[] => {
   const offsetX = rect.x + rect.width / 2 - (bounds.x + bounds.width / 2) * scale
   const offsetY = rect.y + rect.height / 2 - (bounds.y + bounds.height / 2) * scale
   return points.map(point => ({ x: offsetX + point.x * scale, y: offsetY + point.y * scale }))
+}
+
+/** Returns the normalised points of a `Drawing` at the position where they were drawn on `canvas`. */
+export const scaleToCanvas = (points: readonly Point[], canvas: Size): Point[] => {
+  const scale = Math.max(canvas.width, canvas.height)
+  return points.map(({ x, y }) => ({ x: x * scale, y: y * scale }))
 }
 
 /** Returns SVG path data, with coordinates rounded to two decimals. */

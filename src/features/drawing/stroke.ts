@@ -1,6 +1,7 @@
 import { DRAWING_POINT_COUNT } from '@/types/drawing'
 import type { Point, Size } from '@/types/geometry'
 import { getPolylineLength, resamplePolyline } from '@/utils/polyline'
+import { clampValue } from '@/utils/number'
 
 /** The shortest accepted stroke, as a fraction of the canvas diagonal. */
 const MIN_LENGTH_RATIO = 0.15
@@ -16,8 +17,8 @@ const MAX_SAMPLE_COUNT = 2000
 const WINDOW_RADIUS = 3
 
 const clampPoint = (point: Point, canvas: Size): Point => ({
-  x: Math.min(canvas.width, Math.max(0, point.x)),
-  y: Math.min(canvas.height, Math.max(0, point.y)),
+  x: clampValue(point.x, 0, canvas.width),
+  y: clampValue(point.y, 0, canvas.height),
 })
 
 /** Applies a centred moving average. The window narrows at the ends, which keeps both in place. */

@@ -4,7 +4,7 @@ import { CanvasLayer } from '@/features/timeline/canvas/CanvasLayer'
 import { toDotPath } from '@/features/timeline/canvas/markPaths'
 import { useColors } from '@/theme/useColors'
 import type { Point, Size } from '@/types/geometry'
-import { toSvgPath } from '@/utils/polyline'
+import { scaleToCanvas, toSvgPath } from '@/utils/polyline'
 
 const GRID_SPACING = 24
 
@@ -26,14 +26,13 @@ export const CanvasBackground = memo(({ size, previousPoints }: CanvasBackground
   const gridPath = getGridOffsets(size.height)
     .flatMap(y => getGridOffsets(size.width).map(x => toDotPath({ x, y })))
     .join('')
-  const scale = Math.max(size.width, size.height)
   return (
     <CanvasLayer size={size}>
       <StrokePath d={gridPath} stroke={colors.separator} strokeWidth={1.5} strokeOpacity={0.7} />
       {previousPoints && (
         <StrokePath
           testID="previous-line"
-          d={toSvgPath(previousPoints.map(({ x, y }) => ({ x: x * scale, y: y * scale })))}
+          d={toSvgPath(scaleToCanvas(previousPoints, size))}
           stroke={colors.linePrevious}
           strokeWidth={3}
         />

@@ -6,7 +6,8 @@ import { fitLine } from './fitLine'
 import { createTrack } from './geometry/track'
 import { getLaneContent } from './laneLayout'
 import { getStackContent } from './stackLayout'
-import type { Steps, TimelineLayout, TimelineLayoutInput } from './types'
+import type { TimelineLayout, TimelineLayoutInput } from './types'
+import { runSteps, type Steps } from '@/utils/steps'
 
 /** Up to these counts every event has a full-size dot and a tail. Above them, dots are stacked. */
 const MAX_LANE_EVENT_COUNTS = { day: 200, week: 200, month: 60, year: 60 }
@@ -32,9 +33,5 @@ export function* computeTimelineLayoutInSteps(input: TimelineLayoutInput): Steps
 }
 
 /** Places the events of a period, their names and a scale along a drawing. */
-export const computeTimelineLayout = (input: TimelineLayoutInput): TimelineLayout => {
-  const steps = computeTimelineLayoutInSteps(input)
-  let step = steps.next()
-  while (!step.done) step = steps.next()
-  return step.value
-}
+export const computeTimelineLayout = (input: TimelineLayoutInput): TimelineLayout =>
+  runSteps(computeTimelineLayoutInSteps(input))

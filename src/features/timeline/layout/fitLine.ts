@@ -1,5 +1,5 @@
 import type { Point, Rect } from '@/types/geometry'
-import { fitPolyline, getBounds } from '@/utils/polyline'
+import { fitPolyline, getBounds, scaleToCanvas } from '@/utils/polyline'
 import { getDistanceToRect } from './geometry/rects'
 import { getTextMetrics } from './text/textWidth'
 import type { TimelineLayoutInput } from './types'
@@ -50,10 +50,7 @@ const excludeRect = (area: Rect, obstacle: Rect, clearance: number): Rect => {
  */
 export const fitLine = (input: TimelineLayoutInput): Point[] => {
   const { points, viewport, style, reservedRects = [] } = input
-  if (input.fit === 'canvas') {
-    const scale = Math.max(viewport.width, viewport.height)
-    return points.map(({ x, y }) => ({ x: x * scale, y: y * scale }))
-  }
+  if (input.fit === 'canvas') return scaleToCanvas(points, viewport)
 
   const clearance = Math.max(style.tickLength / 2, style.maxDotRadius) + 1
   const getMargin = (extent: number, ratio: number): number =>

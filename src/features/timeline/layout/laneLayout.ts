@@ -9,7 +9,8 @@ import { LabelPlacer } from './labels/LabelPlacer'
 import { reserveNowMarker } from './nowMarkerReservation'
 import { addDot, addLine, createObstacles, type Obstacles } from './obstacles'
 import { placeScaleMarks } from './scale/scaleMarks'
-import type { LayoutContent, PlacedEvent, PlacedLabel, Steps, TimelineLayoutInput } from './types'
+import type { LayoutContent, PlacedEvent, PlacedLabel, TimelineLayoutInput } from './types'
+import type { Steps } from '@/utils/steps'
 
 /** Up to this count, a month or a year names every event that it can. */
 const MAX_FULLY_NAMED_COUNT = 16

@@ -118,6 +118,3 @@ export interface LineEnds {
   /** An open polyline (barb, tip, barb), stroked like the line. */
   arrowhead: readonly Point[]
 }
-
-/** A computation that its caller can pause at each `yield`. */
-export type Steps<Result> = Generator<void, Result, void>

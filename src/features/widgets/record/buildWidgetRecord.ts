@@ -1,5 +1,4 @@
 import { getPriorityTime } from '@/features/timeline/layout/priorityTime'
-import type { Steps } from '@/features/timeline/layout/types'
 import type { TimelineEvent } from '@/types/calendar'
 import type { Period, TimeRange } from '@/types/time'
 import {
@@ -23,6 +22,7 @@ import {
 } from './snapshotText'
 import { findSplitTime } from './splitTime'
 import type { Scene, WidgetRecordInput } from './types'
+import type { Steps } from '@/utils/steps'
 
 /** Bounds the record for the widget's memory limit. Beyond it, the record expires early. */
 const MAX_SNAPSHOT_COUNT = 150

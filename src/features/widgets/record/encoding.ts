@@ -1,6 +1,7 @@
 import simplify from 'simplify-js'
 import type { Point, Rect } from '@/types/geometry'
 import type { Instant, WidgetCircle, WidgetPolyline, WidgetRect } from '@/types/widget'
+import { clampValue } from '@/utils/number'
 
 /** The native decoders accept four-digit years only. */
 const MAX_INSTANT_TIME = Date.UTC(9999, 0, 1)
@@ -15,7 +16,7 @@ export const encodeTitle = (title: string): string =>
   )
 
 export const encodeInstant = (time: number): Instant =>
-  `${new Date(Math.min(Math.max(time, 0), MAX_INSTANT_TIME)).toISOString().slice(0, 19)}Z`
+  `${new Date(clampValue(time, 0, MAX_INSTANT_TIME)).toISOString().slice(0, 19)}Z`
 
 /** Rounds to 0.1 pt. Adding zero turns -0 into 0. */
 export const encodeLength = (length: number): number => Math.round(length * 10) / 10 + 0
@@ -33,6 +34,8 @@ export const encodeRect = ({ x, y, width, height }: Rect): WidgetRect => [
   Math.ceil(width * 10) / 10,
   encodeLength(height),
 ]
+
+export const decodeRect = ([x, y, width, height]: WidgetRect): Rect => ({ x, y, width, height })
 
 export const encodePolyline = (points: readonly Point[]): WidgetPolyline =>
   simplify([...points], POLYLINE_TOLERANCE, true).flatMap(({ x, y }) => [

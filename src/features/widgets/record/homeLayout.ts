@@ -1,4 +1,3 @@
-import type { Steps } from '@/features/timeline/layout/types'
 import type { TimelineEvent } from '@/types/calendar'
 import type { Rect, Size } from '@/types/geometry'
 import type { WidgetLayout, WidgetText } from '@/types/widget'
@@ -6,6 +5,8 @@ import { WIDGET_DIMENSIONS, type HomeWidgetSize } from '../widgetSizes'
 import { layOutHeaderRow } from './headerRow'
 import { FONT_SIZES, layOutLine } from './layOutLine'
 import type { Scene } from './types'
+import type { Steps } from '@/utils/steps'
+import { decodeRect } from './encoding'
 
 /** Keeps the header and the note clear of the widget's rounded corners. */
 const TEXT_INSET = 14
@@ -15,12 +16,7 @@ const NOTE_OFFSET = 28
 const NOTE_FONT_SIZE = 12
 const LINE_INSETS: Record<HomeWidgetSize, number> = { small: 7, medium: 8, large: 12 }
 
-const decodeTextRect = ({ rect: [x, y, width, height] }: WidgetText): Rect => ({
-  x,
-  y,
-  width,
-  height,
-})
+const decodeTextRect = (text: WidgetText): Rect => decodeRect(text.rect)
 
 /** Returns `text` as the note in the bottom right corner of a home widget. */
 export const layOutNote = (text: string, { width, height }: Size): WidgetText => ({

@@ -1,10 +1,11 @@
 import { computeTimelineLayoutInSteps } from '@/features/timeline/layout/computeTimelineLayout'
-import type { LayoutStyle, Steps } from '@/features/timeline/layout/types'
+import type { LayoutStyle } from '@/features/timeline/layout/types'
 import { textStyles } from '@/theme/typography'
 import type { Rect } from '@/types/geometry'
 import type { WidgetLayout, WidgetSize } from '@/types/widget'
 import { encodeLayout } from './encodeLayout'
 import type { Scene } from './types'
+import type { Steps } from '@/utils/steps'
 
 /** The size of event names and of the header. */
 export const FONT_SIZES: Record<WidgetSize, number> = {

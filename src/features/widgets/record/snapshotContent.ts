@@ -1,4 +1,3 @@
-import type { Steps } from '@/features/timeline/layout/types'
 import { darkColors, lightColors } from '@/theme/colors'
 import { getVisibleColor } from '@/theme/contrast'
 import type { TimelineEvent } from '@/types/calendar'
@@ -8,6 +7,7 @@ import { layOutHomeWidget } from './homeLayout'
 import { layOutLockScreenWidget } from './lockScreenLayout'
 import { formatSpokenTime, formatSummary, formatTimeText } from './snapshotText'
 import type { Scene } from './types'
+import type { Steps } from '@/utils/steps'
 
 export type SnapshotContent = Pick<
   StoredWidgetSnapshot,

@@ -1,4 +1,3 @@
-import type { Steps } from '@/features/timeline/layout/types'
 import type { WidgetBridge } from '@/services/WidgetBridge'
 import { MODES, type Mode } from '@/types/mode'
 import type { WidgetRecord } from '@/types/widget'
@@ -6,6 +5,7 @@ import { getPeriodAt } from '@/utils/period'
 import { buildWidgetRecord } from '../record/buildWidgetRecord'
 import type { WidgetRecordInput } from '../record/types'
 import type { TimeSlicer } from './timeSlicer'
+import type { Steps } from '@/utils/steps'
 
 export type RecordInputs = Omit<WidgetRecordInput, 'mode' | 'points'> & {
   pointsByMode: Record<Mode, WidgetRecordInput['points']>

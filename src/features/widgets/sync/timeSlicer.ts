@@ -1,4 +1,4 @@
-import type { Steps } from '@/features/timeline/layout/types'
+import type { Steps } from '@/utils/steps'
 
 /** React Native provides this global, but its type definitions omit it. */
 declare const performance: { now: () => number }

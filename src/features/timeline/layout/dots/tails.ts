@@ -8,9 +8,9 @@ import {
   slicePolyline,
 } from '@/utils/polyline'
 import { DAY_MS } from '@/utils/timeRange'
-import { clampValue } from '../geometry/rects'
 import { isNearLine, type Track } from '../geometry/track'
 import type { PlacedEvent } from '../types'
+import { clampValue } from '@/utils/number'
 
 export const MIN_TAIL_LENGTH = 4
 

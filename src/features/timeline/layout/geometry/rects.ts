@@ -1,8 +1,6 @@
 import type { Point, Rect, Size } from '@/types/geometry'
 import type { Segment } from '../types'
-
-export const clampValue = (value: number, min: number, max: number): number =>
-  value < min ? min : value > max ? max : value
+import { clampValue } from '@/utils/number'
 
 /** Returns 0 for a point inside `rect`. */
 export const getDistanceToRect = (point: Point, rect: Rect): number => {

@@ -1,7 +1,7 @@
 import { getDistance } from '@/utils/polyline'
 import type { Track } from '../geometry/track'
 import { cloneObstacles, createFallbackObstacles, type Obstacles } from '../obstacles'
-import type { PlacedEvent, PlacedLabel, Steps, TimelineLayoutInput } from '../types'
+import type { PlacedEvent, PlacedLabel, TimelineLayoutInput } from '../types'
 import { getLabelLimit } from './labelLimit'
 import { LabelPlacer } from './LabelPlacer'
 import { getLabelMetrics, type LabelOptions } from './labelRequest'
@@ -14,6 +14,7 @@ import {
   TIERED,
 } from './strategies'
 import { arrangeInTiers, countTierRows } from './tiers'
+import type { Steps } from '@/utils/steps'
 
 const TIER_WIDTH_IN_EMS = 14
 const MIN_TIER_WIDTH_IN_EMS = 6.8

@@ -1,5 +1,5 @@
 import type { Point } from '@/types/geometry'
-import { clampValue } from '../geometry/rects'
+import { clampValue } from '@/utils/number'
 
 /** A unit vector from a dot to candidate positions of its label. */
 export interface Ray extends Point {
