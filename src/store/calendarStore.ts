@@ -21,6 +21,10 @@ export interface CalendarState {
   requestAccess: () => Promise<AccessResult>
 }
 
+/** False until the access status has been read. */
+export const isAccessMissing = (access: CalendarState['access']): boolean =>
+  access !== null && access !== 'full'
+
 export const createCalendarStore = (
   gateway: CalendarGateway,
   settingsStore: StoreApi<SettingsState>,

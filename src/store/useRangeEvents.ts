@@ -4,7 +4,7 @@ import type { TimelineEvent } from '@/types/calendar'
 import type { TimeRange } from '@/types/time'
 import { getVisibleEvents } from '@/utils/timelineEvents'
 import { useAppStores, useCalendarStore, useSettingsStore } from './appContext'
-import type { CalendarState } from './calendarStore'
+import { type CalendarState, isAccessMissing } from './calendarStore'
 import { getRangeKey, type CacheEntry } from './eventCacheStore'
 
 /** Only `ready` means that a range without events is free. */
@@ -17,7 +17,7 @@ export interface RangeEvents {
 }
 
 const getRangeStatus = (state: CalendarState, entry: CacheEntry | undefined): RangeStatus => {
-  if (state.access !== null && state.access !== 'full') return 'noAccess'
+  if (isAccessMissing(state.access)) return 'noAccess'
   if (state.status !== 'ready') return state.status
   if (state.selectedCalendars.length === 0) return 'noCalendars'
   return entry?.status ?? 'loading'

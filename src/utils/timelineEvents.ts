@@ -1,12 +1,12 @@
 import type { CalendarRef, EventRef, TimelineEvent } from '@/types/calendar'
 import { parseDateKey } from './dateKey'
-import { truncateText } from './text'
+import { MISSING_TITLE, truncateText } from './text'
 import { getCalendarIds } from './calendarSelection'
 
 const MAX_TEXT_LENGTH = 500
 
 const toTitle = (title: string): string =>
-  truncateText(title, MAX_TEXT_LENGTH).replace(/\s+/g, ' ').trim() || 'Untitled'
+  truncateText(title, MAX_TEXT_LENGTH).replace(/\s+/g, ' ').trim() || MISSING_TITLE
 
 const parseBound = (bound: string, allDay: boolean): number =>
   allDay ? parseDateKey(bound).getTime() : Date.parse(bound)

@@ -6,13 +6,13 @@ import { Banner } from '@/components/Banner'
 import { FormRow } from '@/components/FormRow'
 import { useCalendarAccessAction } from '@/store/useCalendarAccessAction'
 import { useCalendarStore } from '@/store/appContext'
-import type { CalendarState } from '@/store/calendarStore'
+import { type CalendarState, isAccessMissing } from '@/store/calendarStore'
 
 type CalendarProblem = 'loading' | 'noAccess' | 'failed' | 'readOnly'
 
 /** Returns the reason why no writable calendar is listed. */
 const getCalendarProblem = ({ access, status }: CalendarState): CalendarProblem => {
-  if (access !== null && access !== 'full') return 'noAccess'
+  if (isAccessMissing(access)) return 'noAccess'
   return status === 'ready' ? 'readOnly' : status
 }
 

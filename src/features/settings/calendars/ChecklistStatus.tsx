@@ -7,6 +7,7 @@ import { useCalendarStore, useSettingsStore } from '@/store/appContext'
 import { SELECT_ALL_CALENDARS } from '@/utils/calendarSelection'
 import { StatusCard } from '../components/StatusCard'
 import { ChecklistSkeleton } from './ChecklistSkeleton'
+import { isAccessMissing } from '@/store/calendarStore'
 
 /** Explains why the checklist is empty, outdated or without a selection; otherwise renders nothing. */
 export const ChecklistStatus = () => {
@@ -16,7 +17,7 @@ export const ChecklistStatus = () => {
   const updateSettings = useSettingsStore(state => state.updateSettings)
   const accessAction = useCalendarAccessAction()
 
-  if (access !== null && access !== 'full') {
+  if (isAccessMissing(access)) {
     return (
       <StatusCard
         glyph={CalendarOff}

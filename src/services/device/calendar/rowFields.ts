@@ -1,5 +1,3 @@
-export const MISSING_TITLE = 'Untitled'
-
 export const isIdentifier = (value: unknown): boolean => typeof value === 'string' && value !== ''
 
 /** Returns the trimmed text of a column, or null if the column is missing or blank. */
