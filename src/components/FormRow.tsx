@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { PropsWithChildren, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { MIN_TOUCH_SIZE, spacing } from '@/theme/metrics'
+import { ROW_HEIGHT, spacing } from '@/theme/metrics'
 import { AppText } from './AppText'
 import { Icon } from './Icon'
 import { Touchable } from './Touchable'
@@ -50,7 +50,7 @@ export const FormRow = ({ label, detail, value, leading, onPress, children }: Fo
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: MIN_TOUCH_SIZE + 4,
+    minHeight: ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,

@@ -4,7 +4,7 @@ import { Button } from '@/components/Button'
 import { Screen } from '@/components/Screen'
 import { OnboardingIntro } from '@/features/onboarding/OnboardingIntro'
 import { useAppStores } from '@/store/appContext'
-import { MAX_CONTENT_WIDTH, spacing } from '@/theme/metrics'
+import { CONTENT_COLUMN, spacing } from '@/theme/metrics'
 import type { ScreenProps } from '@/types/navigation'
 
 export const OnboardingScreen = ({ navigation }: ScreenProps<'Onboarding'>) => {
@@ -37,6 +37,6 @@ export const OnboardingScreen = ({ navigation }: ScreenProps<'Onboarding'>) => {
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  column: { flex: 1, ...CONTENT_COLUMN },
   button: { margin: spacing.md, marginTop: spacing.sm },
 })

@@ -12,7 +12,7 @@ import { WidgetHelp } from '@/features/widgets/components/WidgetHelp'
 import { WidgetNotice } from '@/features/widgets/components/WidgetNotice'
 import { useWidgetUpdater } from '@/features/widgets/useWidgetUpdater'
 import { useTimelineStore } from '@/store/appContext'
-import { MAX_CONTENT_WIDTH, spacing } from '@/theme/metrics'
+import { CONTENT_COLUMN, spacing } from '@/theme/metrics'
 import { MODE_NAMES, MODES, type Mode } from '@/types/mode'
 import type { ScreenProps } from '@/types/navigation'
 
@@ -65,11 +65,6 @@ export const WidgetPreviewScreen = ({ navigation }: ScreenProps<'WidgetPreview'>
 }
 
 const styles = StyleSheet.create({
-  column: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: spacing.md,
-  },
+  column: { ...CONTENT_COLUMN, paddingHorizontal: spacing.md },
   content: { gap: spacing.md, paddingTop: spacing.sm },
 })

@@ -6,7 +6,7 @@ import { LineThumbnail } from '@/components/LineThumbnail'
 import { Touchable } from '@/components/Touchable'
 import { useAnnouncement } from '@/components/useAnnouncement'
 import { useRegionalSettings } from '@/store/appContext'
-import { MAX_CONTENT_WIDTH, radii, spacing } from '@/theme/metrics'
+import { CONTENT_COLUMN, radii, spacing } from '@/theme/metrics'
 import { BAR_MAX_FONT_SCALE, textStyles } from '@/theme/typography'
 import { useColors } from '@/theme/useColors'
 import { useFontScale } from '@/theme/useFontScale'
@@ -77,9 +77,7 @@ export const DrawControls = ({ period, draft, onChoosePreset }: DrawControlsProp
 
 const styles = StyleSheet.create({
   controls: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
+    ...CONTENT_COLUMN,
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingBottom: 12,

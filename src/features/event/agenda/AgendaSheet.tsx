@@ -2,10 +2,9 @@ import { BottomSheetFlatList } from '@gorhom/bottom-sheet'
 import { useMemo, useState } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { HeaderAction, ScreenHeader } from '@/components/ScreenHeader'
+import { ScreenHeader } from '@/components/ScreenHeader'
 import { Sheet } from '@/components/Sheet'
 import { TextButton } from '@/components/TextButton'
-import { useCloseSheet } from '@/components/useCloseSheet'
 import { EventSheet } from '../details/EventSheet'
 import { useClockStore } from '@/store/appContext'
 import { spacing } from '@/theme/metrics'
@@ -13,11 +12,10 @@ import { useFontScale } from '@/theme/useFontScale'
 import type { TimelineEvent } from '@/types/calendar'
 import { countPastItems, type AgendaItem } from './agendaItems'
 import { AgendaRow, getRowHeight } from './AgendaRow'
+import { SheetDoneAction } from '@/components/SheetDoneAction'
 
 const HANDLE_AND_HEADER_HEIGHT = 74
 const MAX_HEIGHT_RATIO = 0.85
-
-const DoneAction = () => <HeaderAction label="Done" isPrimary onPress={useCloseSheet()} />
 
 interface AgendaSheetProps {
   title: string
@@ -60,7 +58,7 @@ export const AgendaSheet = ({ title, items, onClose }: AgendaSheetProps) => {
 
   return (
     <Sheet accessibilityLabel={title} height={Math.min(fullHeight, maxHeight)} onClose={onClose}>
-      <ScreenHeader title={title} trailing={<DoneAction />} />
+      <ScreenHeader title={title} trailing={<SheetDoneAction />} />
       <BottomSheetFlatList
         data={shownItems}
         renderItem={renderRow}

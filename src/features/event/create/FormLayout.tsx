@@ -9,7 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { EDGES_WITHOUT_BOTTOM, Screen } from '@/components/Screen'
 import { useServices } from '@/store/appContext'
-import { MAX_CONTENT_WIDTH, spacing } from '@/theme/metrics'
+import { CONTENT_COLUMN, spacing } from '@/theme/metrics'
 
 interface FormLayoutProps extends PropsWithChildren {
   /** Stays visible above the scrolling fields. */
@@ -42,6 +42,6 @@ export const FormLayout = ({ header, scrollRef, children }: FormLayoutProps) => 
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  column: CONTENT_COLUMN,
   fields: { gap: 20, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
 })

@@ -1,15 +1,9 @@
 import type { Ref } from 'react'
-import {
-  I18nManager,
-  StyleSheet,
-  TextInput,
-  type TextInputInstance,
-  type TextInputProps,
-} from 'react-native'
-import { MIN_TOUCH_SIZE, spacing } from '@/theme/metrics'
+import { StyleSheet, TextInput, type TextInputInstance, type TextInputProps } from 'react-native'
+import { ROW_HEIGHT, spacing } from '@/theme/metrics'
 import type { TextVariant } from '@/theme/typography'
 import { useColors } from '@/theme/useColors'
-import { useTextStyle } from '@/theme/useFontScale'
+import { useInputStyle } from '@/theme/useInputStyle'
 
 interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInputInstance>
@@ -20,10 +14,7 @@ interface TextFieldProps extends TextInputProps {
 /** A text input that fills a row of a `Card`. */
 export const TextField = ({ label, variant = 'body', style, ...inputProps }: TextFieldProps) => {
   const colors = useColors()
-  // iOS misplaces the text of a single-line input that has a `lineHeight`.
-  const { fontFamily, fontSize } = useTextStyle(variant)
-  // Unlike `Text`, `TextInput` does not mirror `textAlign`.
-  const textAlign = I18nManager.isRTL ? 'right' : 'left'
+  const inputStyle = useInputStyle(variant)
   return (
     <TextInput
       aria-label={label}
@@ -32,12 +23,12 @@ export const TextField = ({ label, variant = 'body', style, ...inputProps }: Tex
       cursorColor={colors.accent}
       allowFontScaling={false}
       autoComplete="off"
-      style={[styles.input, { fontFamily, fontSize, textAlign, color: colors.textPrimary }, style]}
+      style={[styles.input, inputStyle, style]}
       {...inputProps}
     />
   )
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: MIN_TOUCH_SIZE + 4, paddingHorizontal: spacing.md, paddingVertical: 13 },
+  input: { minHeight: ROW_HEIGHT, paddingHorizontal: spacing.md, paddingVertical: 13 },
 })

@@ -9,7 +9,7 @@ import { Icon, type IconGlyph } from '@/components/Icon'
 import { Touchable } from '@/components/Touchable'
 import { lightColors, type ColorName } from '@/theme/colors'
 import { getVisibleColor } from '@/theme/contrast'
-import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/metrics'
+import { radii, ROW_HEIGHT, spacing } from '@/theme/metrics'
 import { BAR_MAX_FONT_SCALE } from '@/theme/typography'
 import { useColors } from '@/theme/useColors'
 import { useFontScale, useTextStyle } from '@/theme/useFontScale'
@@ -112,7 +112,7 @@ export const CalendarRow = memo(
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: MIN_TOUCH_SIZE + 4,
+    minHeight: ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,

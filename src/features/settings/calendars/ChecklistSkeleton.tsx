@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native'
-import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/metrics'
+import { radii, ROW_HEIGHT, spacing } from '@/theme/metrics'
 import { useColors } from '@/theme/useColors'
 import { Section } from '../components/Section'
 
@@ -21,7 +21,7 @@ export const ChecklistSkeleton = () => {
 
 const styles = StyleSheet.create({
   row: {
-    height: MIN_TOUCH_SIZE + 4,
+    height: ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,

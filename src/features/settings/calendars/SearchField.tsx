@@ -1,13 +1,13 @@
 import CircleX from 'lucide-react-native/icons/circle-x'
 import Search from 'lucide-react-native/icons/search'
-import { I18nManager, Keyboard, StyleSheet, TextInput, View } from 'react-native'
+import { Keyboard, StyleSheet, TextInput, View } from 'react-native'
 import { Icon } from '@/components/Icon'
 import { IconButton } from '@/components/IconButton'
 import { HeaderAction } from '@/components/ScreenHeader'
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/metrics'
 import { BAR_MAX_FONT_SCALE } from '@/theme/typography'
 import { useColors } from '@/theme/useColors'
-import { useTextStyle } from '@/theme/useFontScale'
+import { useInputStyle } from '@/theme/useInputStyle'
 
 const LABEL = 'Search calendars'
 
@@ -19,9 +19,7 @@ interface SearchFieldProps {
 
 export const SearchField = ({ query, onChange }: SearchFieldProps) => {
   const colors = useColors()
-  // A line height would shift the text of a single-line input on iOS.
-  const { fontFamily, fontSize } = useTextStyle('body', BAR_MAX_FONT_SCALE)
-  const textAlign = I18nManager.isRTL ? 'right' : 'left'
+  const inputStyle = useInputStyle('body', BAR_MAX_FONT_SCALE)
   const cancelSearch = () => {
     Keyboard.dismiss()
     onChange(null)
@@ -43,7 +41,7 @@ export const SearchField = ({ query, onChange }: SearchFieldProps) => {
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"
-          style={[styles.input, { fontFamily, fontSize, textAlign, color: colors.textPrimary }]}
+          style={[styles.input, inputStyle]}
         />
         {!!query && (
           <IconButton

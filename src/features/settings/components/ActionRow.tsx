@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { Touchable } from '@/components/Touchable'
-import { MIN_TOUCH_SIZE, spacing } from '@/theme/metrics'
+import { ROW_HEIGHT, spacing } from '@/theme/metrics'
 
 export interface ActionRowProps {
   label: string
@@ -16,7 +16,7 @@ export const ActionRow = ({ label, onPress }: ActionRowProps) => (
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: MIN_TOUCH_SIZE + 4,
+    minHeight: ROW_HEIGHT,
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ComponentRef, type PropsWithChildren, type ReactNode } from 'react'
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
 import { EDGES_WITHOUT_BOTTOM, Screen } from '@/components/Screen'
-import { MAX_CONTENT_WIDTH, spacing } from '@/theme/metrics'
+import { CONTENT_COLUMN, spacing } from '@/theme/metrics'
 import { useColors } from '@/theme/useColors'
 
 interface SettingsLayoutProps extends PropsWithChildren {
@@ -47,11 +47,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
-  column: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: spacing.md,
-  },
+  column: { ...CONTENT_COLUMN, paddingHorizontal: spacing.md },
   content: { paddingBottom: spacing.xl },
 })

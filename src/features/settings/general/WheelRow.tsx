@@ -1,12 +1,9 @@
 import { useState, type PropsWithChildren } from 'react'
 import { Card } from '@/components/Card'
 import { FormRow } from '@/components/FormRow'
-import { HeaderAction } from '@/components/ScreenHeader'
 import { Sheet, SheetContent } from '@/components/Sheet'
-import { useCloseSheet } from '@/components/useCloseSheet'
 import { SheetHeader } from '../components/SheetHeader'
-
-const DoneAction = () => <HeaderAction label="Done" isPrimary onPress={useCloseSheet()} />
+import { SheetDoneAction } from '@/components/SheetDoneAction'
 
 interface WheelRowProps extends PropsWithChildren {
   label: string
@@ -22,7 +19,7 @@ export const WheelRow = ({ label, value, children }: WheelRowProps) => {
       {isOpen && (
         <Sheet accessibilityLabel={label} hasDraggableContent onClose={() => setIsOpen(false)}>
           <SheetContent>
-            <SheetHeader title={label} trailing={<DoneAction />} />
+            <SheetHeader title={label} trailing={<SheetDoneAction />} />
             <Card>{children}</Card>
           </SheetContent>
         </Sheet>
