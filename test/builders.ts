@@ -44,7 +44,7 @@ export const createEvent = (
   ...overrides,
 })
 
-export const HORIZONTAL_LINE: Point[] = [
+const HORIZONTAL_LINE: Point[] = [
   { x: 0.1, y: 0.5 },
   { x: 0.5, y: 0.5 },
 ]

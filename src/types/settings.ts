@@ -15,7 +15,7 @@ export interface PeriodSettings extends DayHours {
 }
 
 /** Identifies a calendar after a full sync has replaced its id. */
-export interface CalendarIdentity {
+interface CalendarIdentity {
   id: string
   title: string
   sourceName: string

@@ -18,7 +18,7 @@ export type WidgetRect = [x: number, y: number, width: number, height: number]
 export type WidgetCircle = [x: number, y: number, radius: number]
 /** `[x0, y0, x1, y1, …]`, with at least two points. */
 export type WidgetPolyline = number[]
-export type WidgetTextAlign = 'left' | 'center' | 'right'
+type WidgetTextAlign = 'left' | 'center' | 'right'
 
 export interface WidgetEvent {
   title: string
@@ -45,17 +45,17 @@ export interface WidgetLine {
 }
 
 /** In these three, `event` is an index into the snapshot's `events`. */
-export interface WidgetTail {
+interface WidgetTail {
   event: number
   points: WidgetPolyline
 }
 
-export interface WidgetDot {
+interface WidgetDot {
   event: number
   circle: WidgetCircle
 }
 
-export interface WidgetLabel {
+interface WidgetLabel {
   event: number
   rect: WidgetRect
   align: WidgetTextAlign

@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native'
 import type { DatePickerProps } from '@/services/Services'
 import type { ScheduleBound } from './schedule'
 
-export type PickerId = `${ScheduleBound}-${DatePickerProps['mode']}` | 'calendar'
+type PickerId = `${ScheduleBound}-${DatePickerProps['mode']}` | 'calendar'
 
 export interface PickerState {
   openPickerId: PickerId | null

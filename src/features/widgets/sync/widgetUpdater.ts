@@ -15,13 +15,13 @@ import { createTimeSlicer, waitForTimer, type TimeSlicer } from './timeSlicer'
 
 export type WidgetServices = Pick<Services, 'calendar' | 'storage' | 'system' | 'widgets'>
 
-export interface UserState {
+interface UserState {
   settings: Settings
   drawings: DrawingsByMode
 }
 
 /** Where an update gets the user's state from, and how it pauses between time slices. */
-export interface UpdateHost {
+interface UpdateHost {
   loadUserState: () => Promise<UserState>
   pause: () => Promise<void>
 }
