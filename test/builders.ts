@@ -61,6 +61,7 @@ export const createDrawing = (mode: Mode, controlPoints: Point[] = HORIZONTAL_LI
 
 export const DEFAULT_PERIOD_SETTINGS = { ...DEFAULT_DAY_HOURS, weekStart: 1 } as const
 
+export const NIGHT_SHIFT_HOURS = { dayStartHour: 18, dayEndHour: 8, endsNextDay: true }
 export const FORMAT_OPTIONS = { uses24HourClock: true, isMonthFirst: false }
 
 /** Like `createEvent`, but validated and with numeric bounds. */

@@ -36,6 +36,11 @@ export const renderApp = async (options: TestServiceOptions & { now?: string } =
   return services
 }
 
+export const relaunchApp = async services => {
+  screen.unmount()
+  await mountApp(services)
+}
+
 export const press = async (name: string | RegExp, role = 'button') => {
   fireEvent.press(screen.getByRole(role, { name }))
   await advanceTime()

@@ -1,6 +1,5 @@
 import { createTestStores } from '../../test/createTestStores'
-
-const NIGHT_SHIFT = { dayStartHour: 18, dayEndHour: 8, endsNextDay: true }
+import { NIGHT_SHIFT_HOURS } from '../../test/builders'
 
 const setUpTimeline = async (now: string, settings = {}) => {
   const { stores } = await createTestStores({ now, settings })
@@ -45,13 +44,13 @@ test('paging back to the current month selects today', async () => {
 })
 
 test('a night shift stays on screen past midnight', async () => {
-  const { setClock, getDate } = await setUpTimeline('2027-02-10T23:59', NIGHT_SHIFT)
+  const { setClock, getDate } = await setUpTimeline('2027-02-10T23:59', NIGHT_SHIFT_HOURS)
   setClock('2027-02-11T02:00')
   expect(getDate()).toBe('2027-02-10')
 })
 
 test('Week mode shows the calendar week during the early hours of a night shift', async () => {
-  const { showToday, getDate } = await setUpTimeline('2027-02-15T02:00', NIGHT_SHIFT)
+  const { showToday, getDate } = await setUpTimeline('2027-02-15T02:00', NIGHT_SHIFT_HOURS)
   showToday('week')
   expect(getDate()).toBe('2027-02-15')
 })

@@ -2,9 +2,10 @@ import fc from 'fast-check'
 import { MODES } from '@/types/mode'
 import { getAdjacentPeriod, getPeriod, getPeriodAt, shiftDate } from './period'
 import { containsTime, HOUR_MS } from './timeRange'
+import { NIGHT_SHIFT_HOURS } from '../../test/builders'
 
 const settings = { dayStartHour: 7, dayEndHour: 23, endsNextDay: false, weekStart: 1 }
-const nightShift = { ...settings, dayStartHour: 18, dayEndHour: 8, endsNextDay: true }
+const nightShift = { ...settings, ...NIGHT_SHIFT_HOURS }
 
 // Kolkata and Lord Howe have half-hour offsets; Santiago and Havana skip midnight.
 const TIME_ZONES = [

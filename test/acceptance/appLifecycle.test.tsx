@@ -5,18 +5,13 @@ import { createEvent } from '../builders'
 import {
   advanceTime,
   getDotTitles,
-  mountApp,
   press,
+  relaunchApp,
   renderApp,
   returnToForeground,
   setViewSize,
 } from '../renderApp'
 import { getDotFractions } from '../timelineQueries'
-
-const relaunchApp = async services => {
-  screen.unmount()
-  await mountApp(services)
-}
 
 const expectTitle = (title: string) =>
   expect(screen.getByRole('heading', { name: title })).toBeTruthy()

@@ -1,11 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { trigger } from 'react-native-haptic-feedback'
 import { androidConventions } from '@/services/device/calendar/platformConventions'
-import { createCalendar, HOME_CALENDAR } from '../builders'
+import { createCalendar, HOME_CALENDAR, NIGHT_SHIFT_HOURS } from '../builders'
 import { advanceTime, getDotTitles, press, renderApp, returnToForeground } from '../renderApp'
 
 const HOLIDAYS_CALENDAR = createCalendar('Holidays', { allowsModifications: false })
-const NIGHT_SHIFT = { dayStartHour: 18, dayEndHour: 8, endsNextDay: true }
 
 const openForm = async options => {
   const services = await renderApp(options)
@@ -199,7 +198,7 @@ describe('saving', () => {
   })
 
   test('an event after midnight appears on the current night shift', async () => {
-    await openForm({ now: '2027-02-11T02:10', settings: NIGHT_SHIFT })
+    await openForm({ now: '2027-02-11T02:10', settings: NIGHT_SHIFT_HOURS })
     expectButtons('Start date, 11 Feb 2027', 'Start time, 03:00')
     await saveEvent('Handover')
     expectButtons(/^Wednesday, .*Choose a date$/)

@@ -6,8 +6,8 @@ import { createManyCalendars } from '../manyCalendars'
 import {
   advanceTime,
   getDotTitles,
-  mountApp,
   press,
+  relaunchApp,
   renderApp,
   returnToForeground,
 } from '../renderApp'
@@ -74,8 +74,7 @@ describe('calendar checklist', () => {
   test('the selection survives a restart', async () => {
     const services = await renderSettings({ events })
     await toggleCalendar('Home')
-    screen.unmount()
-    await mountApp(services)
+    await relaunchApp(services)
     expect(getDotTitles()).toEqual(['Review'])
   })
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { AccessibilityInfo, Modal } from 'react-native'
 import { EXIT_DURATION_MS } from '@/theme/motion'
-import { createEvent } from '../builders'
+import { createEvent, NIGHT_SHIFT_HOURS } from '../builders'
 import { advanceTime, getDotTitles, press, renderApp } from '../renderApp'
 import {
   getDotFractions,
@@ -67,7 +67,7 @@ describe('placement', () => {
   test('a night shift runs along one line through midnight', async () => {
     await renderApp({
       now: '2027-02-11T02:00',
-      settings: { dayStartHour: 18, dayEndHour: 8, endsNextDay: true },
+      settings: NIGHT_SHIFT_HOURS,
       events: [createEvent('Shift', '19:00', '2027-02-11T07:00')],
     })
     expect([...getTailFractions(), getNowFraction()]).toEqual([0.0714, 0.9286, 0.5714].map(closeTo))

@@ -5,9 +5,14 @@ import { createCalendarGateway } from '@/services/device/calendar/createCalendar
 import { androidConventions } from '@/services/device/calendar/platformConventions'
 import { MODES } from '@/types/mode'
 import { MINUTE_MS } from '@/utils/timeRange'
-import { CIRCLE, createDrawing, createEvent, DEFAULT_NOW } from '../builders'
+import { CIRCLE, createDrawing, createEvent, DEFAULT_NOW, NIGHT_SHIFT_HOURS } from '../builders'
 import { createTestServices } from '../createTestServices'
-import { getSnapshotAt, getTitles, getWrittenRecord } from '../fixtures/widgets/writtenRecords'
+import {
+  getSnapshotAt,
+  getTitles,
+  getWrittenRecord,
+  getWrittenTitles,
+} from '../fixtures/widgets/writtenRecords'
 import { buildCalendarRow, buildEventRow } from '../native/calendarRowBuilders'
 import {
   advanceTime,
@@ -44,8 +49,6 @@ const untickCalendar = async title => {
 }
 
 const getWidget = (size = 'medium') => within(screen.getByTestId(`widget-${size}`))
-const getWrittenTitles = (services, mode?) =>
-  getTitles(getSnapshotAt(getWrittenRecord(services, mode)))
 
 test('acceptance check 5: Calendar filter, on the widget', async () => {
   const services = await renderSyncedApp({ events: [DENTIST, REVIEW] })
@@ -144,7 +147,7 @@ test('after midnight, a night-shift widget still shows the shift', async () => {
   await renderSyncedApp({
     now: '2027-02-11T02:00',
     events: [createEvent('Shift', '19:00', '2027-02-11T07:00')],
-    settings: { dayStartHour: 18, dayEndHour: 8, endsNextDay: true },
+    settings: NIGHT_SHIFT_HOURS,
   })
   await openWidgetPreview()
   const name = 'Small widget. Wednesday 10 February. Shift, 19:00 to 07:00'

@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test'
 import { getField, openForm, pickHour } from '../states/createEventStates'
-import { getButton, openPreview } from './preview'
+import { configureCalendar, getButton, openPreview } from './preview'
 import { createTouchscreen, getLinePoints } from './touch'
 
 const getDrafts = (page: Page) => page.evaluate(() => window.previewCalendar.createdDrafts)
@@ -42,14 +42,14 @@ test('an all-day event appears as a chip', async ({ page }) => {
 })
 
 test('a double tap on Save creates one event', async ({ page }) => {
-  await page.evaluate(() => Object.assign(window.previewCalendar, { delayMs: 500 }))
+  await configureCalendar(page, { delayMs: 500 })
   await getButton(page, 'Save').dblclick()
   await expect(page.getByTestId('event-dot')).toHaveCount(1)
   expect(await getDrafts(page)).toHaveLength(1)
 })
 
 test('a failed save keeps the form', async ({ page }) => {
-  await page.evaluate(() => Object.assign(window.previewCalendar, { failsCreate: true }))
+  await configureCalendar(page, { failsCreate: true })
   await getButton(page, 'Save').click()
   await expect(page.getByText('Couldn’t save the event')).toBeVisible()
   await expect(getField(page, 'Title')).toHaveValue('Dentist')

@@ -25,3 +25,18 @@ export const getButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true })
 
 export const getTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true })
+
+/** Assigns `fields` to the fake calendar, without a change event. */
+export const configureCalendar = (page: Page, fields: object) =>
+  page.evaluate(values => {
+    Object.assign(window.previewCalendar, values)
+  }, fields)
+
+/** Assigns `fields` to the fake calendar and emits a change event. */
+export const changeCalendar = (page: Page, fields: object) =>
+  page.evaluate(values => Object.assign(window.previewCalendar, values).emitChange(), fields)
+
+export const openWidgetPreview = async (page: Page) => {
+  await getTab(page, 'Settings').click()
+  await getButton(page, /^Widgets/).click()
+}

@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test'
 import { createEvent } from '../builders'
-import { getButton, getTab, openPreview } from './preview'
+import { getButton, getTab, openPreview, openWidgetPreview } from './preview'
 
 const events = [
   createEvent('Confidential visit', '15:00', '16:00', { location: 'Confidential clinic' }),
@@ -21,8 +21,7 @@ const visitEveryScreen = async (page: Page) => {
     .getByRole('dialog')
     .getByRole('button', { name: /^Friday 12 February/ })
     .click()
-  await getTab(page, 'Settings').click()
-  await getButton(page, /^Widgets/).click()
+  await openWidgetPreview(page)
   await expect(page.getByRole('heading', { name: 'Widgets' })).toBeVisible()
 }
 

@@ -1,17 +1,12 @@
 import { expect, test, type Page } from '@playwright/test'
 import { MODES } from '@/types/mode'
-import { CIRCLE, createDrawing, createEvent } from '../builders'
-import { getButton, getTab, openPreview } from './preview'
+import { CIRCLE, createDrawing, createEvent, NIGHT_SHIFT_HOURS } from '../builders'
+import { getButton, getTab, openPreview, openWidgetPreview } from './preview'
 
 const EVENTS = [
   createEvent('Dentist', '10:00', '11:00'),
   createEvent('Review', '14:00', '15:00', { calendarId: 'work' }),
 ]
-
-const openWidgetPreview = async (page: Page) => {
-  await getTab(page, 'Settings').click()
-  await getButton(page, /^Widgets/).click()
-}
 
 const getSnapshots = (page: Page) => page.evaluate(() => window.previewWidgetSnapshots ?? [])
 
@@ -89,7 +84,7 @@ test('a night-shift widget shows the shift after midnight', async ({ page }) => 
   await openPreview(page, {
     now: '2027-02-11T02:00:00+01:00',
     events: [createEvent('Shift', '19:00', '2027-02-11T07:00')],
-    settings: { dayStartHour: 18, dayEndHour: 8, endsNextDay: true },
+    settings: NIGHT_SHIFT_HOURS,
   })
   await openWidgetPreview(page)
   await expect(page.getByTestId('widget-small')).toContainText(/Shift.*WED 10/)

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test'
 import { createCalendar } from '../builders'
-import { getButton } from '../e2e/preview'
+import { configureCalendar, getButton } from '../e2e/preview'
 import type { ScreenState } from './screenState'
 
 export const getField = (page: Page, name: string) => page.getByRole('textbox', { name })
@@ -21,7 +21,7 @@ const editForm = (prepare: (page: Page) => Promise<unknown>) => async (page: Pag
 
 const saveWithGateway = (gatewayChanges: object) =>
   editForm(async page => {
-    await page.evaluate(changes => Object.assign(window.previewCalendar, changes), gatewayChanges)
+    await configureCalendar(page, gatewayChanges)
     await getButton(page, 'Save').click()
   })
 

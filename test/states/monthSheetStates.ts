@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test'
-import { getButton } from '../e2e/preview'
+import { configureCalendar, getButton } from '../e2e/preview'
 import type { ScreenState } from './screenState'
 
 export const openMonthSheet = async (page: Page) => {
@@ -9,7 +9,7 @@ export const openMonthSheet = async (page: Page) => {
 
 const showNextMonth = async (page: Page, gatewayChanges: object) => {
   await openMonthSheet(page)
-  await page.evaluate(changes => Object.assign(window.previewCalendar, changes), gatewayChanges)
+  await configureCalendar(page, gatewayChanges)
   // `click` would scroll the container of a sheet that is still moving.
   await page.getByRole('dialog').getByLabel('Next month').dispatchEvent('click')
 }

@@ -1,6 +1,12 @@
 import type { Page } from '@playwright/test'
-import { createCalendar, createDrawing, HOME_CALENDAR, WORK_CALENDAR } from '../builders'
-import { getButton, getTab, type PreviewOptions } from '../e2e/preview'
+import {
+  createCalendar,
+  createDrawing,
+  HOME_CALENDAR,
+  NIGHT_SHIFT_HOURS,
+  WORK_CALENDAR,
+} from '../builders'
+import { changeCalendar, getButton, getTab, type PreviewOptions } from '../e2e/preview'
 import { createManyCalendars } from '../manyCalendars'
 import { SAMPLE_LINES } from './sampleLines'
 import type { ScreenState } from './screenState'
@@ -27,11 +33,7 @@ const searchCalendars = (page: Page, query: string) => page.getByRole('searchbox
 
 const clearDayDrawing = (page: Page) => getButton(page, 'Clear drawing for Day').click()
 
-const failCalendarRead = (page: Page) =>
-  page.evaluate(() => {
-    window.previewCalendar.failsReads = true
-    window.previewCalendar.emitChange()
-  })
+const failCalendarRead = (page: Page) => changeCalendar(page, { failsReads: true })
 
 const grantAccessWithPendingRead = (page: Page) =>
   page.evaluate(() => {
@@ -55,8 +57,6 @@ const UNUSUAL_CALENDARS = [
 
 const MANY_CALENDARS = { calendars: createManyCalendars(60) }
 
-const NIGHT_HOURS = { dayStartHour: 18, dayEndHour: 8, endsNextDay: true }
-
 export const SETTINGS_STATES: ScreenState[] = [
   createState('top', {
     settings: { selectedCalendarIds: ['home', 'health', 'work', 'birthdays'] },
@@ -65,7 +65,7 @@ export const SETTINGS_STATES: ScreenState[] = [
     'drawings',
     {
       drawings: [createDrawing('day', SAMPLE_LINES.day), createDrawing('year', SAMPLE_LINES.year)],
-      settings: { ...NIGHT_HOURS, weekStart: 3 },
+      settings: { ...NIGHT_SHIFT_HOURS, weekStart: 3 },
       device: { uses24HourClock: false },
     },
     page => scrollToText(page, 'Day and week'),
@@ -98,7 +98,7 @@ export const SETTINGS_STATES: ScreenState[] = [
   }),
   createState(
     'hours-overnight',
-    { settings: NIGHT_HOURS, device: { uses24HourClock: false } },
+    { settings: NIGHT_SHIFT_HOURS, device: { uses24HourClock: false } },
     openDayHours,
   ),
   createState('week-start', {}, page => page.getByLabel('Week starts on').click()),

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test'
-import { createEvent, HOME_CALENDAR, WORK_CALENDAR } from '../builders'
-import { getButton } from '../e2e/preview'
+import { createEvent, HOME_CALENDAR, NIGHT_SHIFT_HOURS, WORK_CALENDAR } from '../builders'
+import { changeCalendar, getButton } from '../e2e/preview'
 import { dragFinger, getLinePoints } from '../e2e/touch'
 import type { ScreenState } from './screenState'
 
@@ -28,7 +28,7 @@ const MEETINGS = [
 const NIGHT_SHIFT = {
   now: '2027-02-11T02:00:00+01:00',
   calendars,
-  settings: { dayStartHour: 18, dayEndHour: 8, endsNextDay: true },
+  settings: NIGHT_SHIFT_HOURS,
   events: [
     createEvent('Sleep', '09:00', '16:00'),
     createEvent('Ward shift', '19:00', '2027-02-11T07:00', { calendarId: 'work' }),
@@ -46,9 +46,6 @@ const scrubLine = async page => {
   await page.getByTestId('timeline-line').waitFor({ state: 'attached' })
   await dragFinger(page, await getLinePoints(page, 0.5, 0.6, 8))
 }
-
-const changeCalendar = (page, fields) =>
-  page.evaluate(values => Object.assign(window.previewCalendar, values).emitChange(), fields)
 
 export const TIMELINE_STATES: ScreenState[] = [
   { name: 'timeline-day' },

@@ -1,7 +1,13 @@
 import type { Page } from '@playwright/test'
 import { MODES } from '@/types/mode'
-import { createDrawing, createEvent, HOME_CALENDAR, WORK_CALENDAR } from '../builders'
-import { getButton, getTab, type PreviewOptions } from '../e2e/preview'
+import {
+  createDrawing,
+  createEvent,
+  HOME_CALENDAR,
+  NIGHT_SHIFT_HOURS,
+  WORK_CALENDAR,
+} from '../builders'
+import { getTab, openWidgetPreview, type PreviewOptions } from '../e2e/preview'
 import { SAMPLE_LINES } from './sampleLines'
 import type { ScreenState } from './screenState'
 
@@ -19,8 +25,7 @@ const createState = (
   name: `widgets-${name}`,
   seed,
   prepare: async page => {
-    await getTab(page, 'Settings').click()
-    await getButton(page, /^Widgets/).click()
+    await openWidgetPreview(page)
     await waitForRecord(page)
     await prepare?.(page)
     await waitForRecord(page)
@@ -75,7 +80,7 @@ export const WIDGET_STATES: ScreenState[] = [
       createEvent('Shift', '19:00', '2027-02-11T07:00', { calendarId: 'work' }),
       createEvent('Break', '2027-02-11T03:00', '2027-02-11T03:30'),
     ],
-    settings: { dayStartHour: 18, dayEndHour: 8, endsNextDay: true },
+    settings: NIGHT_SHIFT_HOURS,
   }),
   createState('empty', { events: [] }),
   createState('denied', { access: 'denied' }),

@@ -4,6 +4,7 @@ import type { Period } from '@/types/time'
 import { getPeriod } from '@/utils/period'
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/utils/timeRange'
 import { createRandom, pickItem, type Random } from './random'
+import { DEFAULT_PERIOD_SETTINGS } from '../builders'
 
 /** 5–40 characters. */
 const TITLES = [
@@ -63,14 +64,9 @@ const ALL_DAY_COUNTS = { day: 0, week: 1, month: 2, year: 10 }
 
 /** Returns the period of `mode` around 10 February 2027, with the default hours. */
 export const getWorkloadPeriod = (mode: Mode): Period =>
-  getPeriod(mode, '2027-02-10', {
-    dayStartHour: 7,
-    dayEndHour: 23,
-    endsNextDay: false,
-    weekStart: 1,
-  })
+  getPeriod(mode, '2027-02-10', DEFAULT_PERIOD_SETTINGS)
 
-export const createEvent = (
+export const createWorkloadEvent = (
   fields: Partial<TimelineEvent> & Pick<TimelineEvent, 'id' | 'start' | 'end'>,
 ): TimelineEvent => ({
   calendarId: 'calendar',
@@ -92,13 +88,13 @@ const createTimedEvent = (random: Random, period: Period, id: string): TimelineE
   const start = pickDayStart(random, period) + (7 + Math.floor(random() * 60) / 4) * HOUR_MS
   const end = start + pickItem(random, DURATIONS_IN_MINUTES) * MINUTE_MS
   const title = pickItem(random, TITLES)
-  return createEvent({ id, start, end, title, color: pickItem(random, COLORS) })
+  return createWorkloadEvent({ id, start, end, title, color: pickItem(random, COLORS) })
 }
 
 const createAllDayEvent = (random: Random, period: Period, index: number): TimelineEvent => {
   const start = pickDayStart(random, period)
   const dayCount = 1 + Math.floor(random() ** 2 * (period.mode === 'year' ? 14 : 3))
-  return createEvent({
+  return createWorkloadEvent({
     id: `event-${index}`,
     start,
     end: start + dayCount * DAY_MS,

@@ -4,6 +4,7 @@ import type { TimelineLayoutInput } from '@/features/timeline/layout/types'
 import type { Mode } from '@/types/mode'
 import { createDrawingPoints, type DrawingName } from './drawings'
 import { generateEvents, getWorkloadPeriod } from './events'
+import { FORMAT_OPTIONS } from '../builders'
 
 /** The current time of every workload, as a fraction of its period. */
 export const NOW_FRACTION = 0.4
@@ -26,6 +27,6 @@ export const createLayoutInput = (
     viewport: { width: 390, height: 520 },
     priorityTime: getPriorityTime(events, period, now),
     style: getAppLayoutStyle(1),
-    formatOptions: { uses24HourClock: true, isMonthFirst: false },
+    formatOptions: FORMAT_OPTIONS,
   }
 }

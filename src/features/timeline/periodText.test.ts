@@ -1,5 +1,10 @@
 import { getPeriod } from '@/utils/period'
-import { DEFAULT_NOW, DEFAULT_PERIOD_SETTINGS, FORMAT_OPTIONS } from '../../../test/builders'
+import {
+  DEFAULT_NOW,
+  DEFAULT_PERIOD_SETTINGS,
+  FORMAT_OPTIONS,
+  NIGHT_SHIFT_HOURS,
+} from '../../../test/builders'
 import { getPeriodTitle } from './periodText'
 
 const formatTitle = (mode, date, { settings = {}, options = {} } = {}) => {
@@ -30,6 +35,6 @@ test('a week follows a month-first date order', () => {
 })
 
 test('a night shift names both dates', () => {
-  const settings = { dayStartHour: 18, dayEndHour: 8, endsNextDay: true }
+  const settings = NIGHT_SHIFT_HOURS
   expect(formatTitle('day', '2027-02-10', { settings })).toBe('Wednesday | 10 – 11 Feb')
 })

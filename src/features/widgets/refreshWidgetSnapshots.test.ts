@@ -6,6 +6,7 @@ import {
   getSnapshotAt,
   getTitles,
   getWrittenRecord,
+  getWrittenTitles,
 } from '../../../test/fixtures/widgets/writtenRecords'
 import { refreshWidgetSnapshots } from './refreshWidgetSnapshots'
 
@@ -14,8 +15,6 @@ const EVENTS = [
   createEvent('Review', '14:00', '15:00', { calendarId: 'work' }),
 ]
 
-const getWrittenTitles = (services, mode?) =>
-  getTitles(getSnapshotAt(getWrittenRecord(services, mode)))
 const getWrittenText = services =>
   JSON.stringify(MODES.map(mode => getWrittenRecord(services, mode)))
 

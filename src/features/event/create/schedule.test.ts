@@ -2,8 +2,7 @@ import fc from 'fast-check'
 import { DEFAULT_DAY_HOURS } from '@/utils/dayHours'
 import { HOUR_MS, MINUTE_MS } from '@/utils/timeRange'
 import { createSchedule, getDefaultStart, isEndBeforeStart, setAllDay, setBound } from './schedule'
-
-const NIGHT_SHIFT = { dayStartHour: 18, dayEndHour: 8, endsNextDay: true }
+import { NIGHT_SHIFT_HOURS } from '../../../../test/builders'
 
 const createTimed = (start, end) => createSchedule(Date.parse(start), Date.parse(end))
 const createAllDay = (start, end) => setAllDay(createTimed(start, end), true)
@@ -36,7 +35,7 @@ describe('getDefaultStart', () => {
     ['the calendar date in Week mode', 'week', '2027-02-15', '2027-02-15T03:00'],
   ])('stays within %s in the early hours of a night shift', (_name, mode, date, expected) => {
     const now = Date.parse('2027-02-11T02:10')
-    expect(getDefaultStart(date, mode, now, NIGHT_SHIFT)).toBe(Date.parse(expected))
+    expect(getDefaultStart(date, mode, now, NIGHT_SHIFT_HOURS)).toBe(Date.parse(expected))
   })
 })
 

@@ -9,7 +9,7 @@ import {
 } from '@/utils/polyline'
 import { DAY_MS, HOUR_MS } from '@/utils/timeRange'
 import { DRAWING_NAMES } from '../../../../test/workloads/drawings'
-import { createEvent, getWorkloadPeriod } from '../../../../test/workloads/events'
+import { createWorkloadEvent, getWorkloadPeriod } from '../../../../test/workloads/events'
 import { createLayoutInput } from '../../../../test/workloads/layoutInput'
 import { countReadableLabels, toScene } from '../../../../test/workloads/readableLabels'
 import { computeTimelineLayout } from './computeTimelineLayout'
@@ -28,7 +28,7 @@ const STRAIGHT_LINE = resamplePolyline(
 const DAY = getWorkloadPeriod('day')
 
 const createDayEvent = (startHour: number, endHour: number, fields: Partial<TimelineEvent> = {}) =>
-  createEvent({
+  createWorkloadEvent({
     id: `${startHour}-${endHour}`,
     start: DAY.extent.start + startHour * HOUR_MS,
     end: DAY.extent.start + endHour * HOUR_MS,
@@ -187,7 +187,12 @@ describe('labels', () => {
   it('prefer a long one-off event in a year of meetings', () => {
     const input = createLayoutInput('circle', 'year', 2500, 1)
     const start = input.period.start + 200 * DAY_MS
-    const trip = createEvent({ id: 'trip', title: 'Japan', start, end: start + 20 * DAY_MS })
+    const trip = createWorkloadEvent({
+      id: 'trip',
+      title: 'Japan',
+      start,
+      end: start + 20 * DAY_MS,
+    })
     const events = [...input.events, trip].sort((first, second) => first.start - second.start)
     expect(computeTimelineLayout({ ...input, events }).labels.map(label => label.event)).toContain(
       trip,

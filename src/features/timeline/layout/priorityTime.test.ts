@@ -1,12 +1,12 @@
 import { HOUR_MS } from '@/utils/timeRange'
-import { createEvent, getWorkloadPeriod } from '../../../../test/workloads/events'
+import { createWorkloadEvent, getWorkloadPeriod } from '../../../../test/workloads/events'
 import { getPriorityTime } from './priorityTime'
 
 const PERIOD = getWorkloadPeriod('day')
 const getTime = (hour: number) => PERIOD.extent.start + hour * HOUR_MS
 const EVENTS = [
-  createEvent({ id: 'workshop', start: getTime(9), end: getTime(13) }),
-  createEvent({ id: 'call', start: getTime(10), end: getTime(11) }),
+  createWorkloadEvent({ id: 'workshop', start: getTime(9), end: getTime(13) }),
+  createWorkloadEvent({ id: 'call', start: getTime(10), end: getTime(11) }),
 ]
 
 describe('getPriorityTime', () => {

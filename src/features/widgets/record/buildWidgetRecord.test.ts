@@ -1,7 +1,12 @@
 import fc from 'fast-check'
 import { WIDGET_SIZES } from '@/types/widget'
 import { MINUTE_MS } from '@/utils/timeRange'
-import { createCalendar, createEvent, DEFAULT_NOW } from '../../../../test/builders'
+import {
+  createCalendar,
+  createEvent,
+  DEFAULT_NOW,
+  NIGHT_SHIFT_HOURS,
+} from '../../../../test/builders'
 import { buildRecord } from '../../../../test/fixtures/widgets/buildRecord'
 import { getSnapshotAt, getTitles } from '../../../../test/fixtures/widgets/writtenRecords'
 import { createDrawingPoints, DRAWING_NAMES } from '../../../../test/workloads/drawings'
@@ -10,7 +15,7 @@ import { getLineProgress } from '../render/lineProgress'
 import { getUpcomingEvents, selectContent } from '../render/selectContent'
 import { HOME_WIDGET_SIZES } from '../widgetSizes'
 
-const NIGHT_SHIFT = { dayStartHour: 18, dayEndHour: 8, endsNextDay: true, weekStart: 1 } as const
+const NIGHT_SHIFT = { ...NIGHT_SHIFT_HOURS, weekStart: 1 } as const
 
 const createHourlyEvents = (count, date = '2027-02-10') =>
   Array.from({ length: count }, (_, index) => {

@@ -3,6 +3,7 @@ import type { PeriodSettings } from '@/types/settings'
 import { getPeriod } from '@/utils/period'
 import { HOUR_MS } from '@/utils/timeRange'
 import { getScaleSteps } from './scaleSteps'
+import { FORMAT_OPTIONS } from '../../../../../test/builders'
 
 const SETTINGS: PeriodSettings = {
   dayStartHour: 7,
@@ -10,7 +11,6 @@ const SETTINGS: PeriodSettings = {
   endsNextDay: false,
   weekStart: 1,
 }
-const OPTIONS = { uses24HourClock: true, isMonthFirst: false }
 const LONG_LINE = 100
 
 const getSteps = (
@@ -18,7 +18,7 @@ const getSteps = (
   date: string,
   settings: Partial<PeriodSettings> = {},
   length = LONG_LINE,
-  options = OPTIONS,
+  options = FORMAT_OPTIONS,
 ) => getScaleSteps(getPeriod(mode, date, { ...SETTINGS, ...settings }), length, options)
 const getTexts = (...parameters: Parameters<typeof getSteps>) =>
   getSteps(...parameters)
@@ -40,7 +40,7 @@ describe('getScaleSteps', () => {
   })
 
   it('follows the 12-hour clock', () => {
-    const options = { ...OPTIONS, uses24HourClock: false }
+    const options = { ...FORMAT_OPTIONS, uses24HourClock: false }
     expect(getTexts('day', '2027-02-10', {}, LONG_LINE, options)).toBe(
       '9 AM, 12 PM, 3 PM, 6 PM, 9 PM',
     )
