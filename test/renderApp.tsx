@@ -41,7 +41,7 @@ export const relaunchApp = async services => {
   await mountApp(services)
 }
 
-export const press = async (name: string | RegExp, role = 'button') => {
+export const pressControl = async (name: string | RegExp, role = 'button') => {
   fireEvent.press(screen.getByRole(role, { name }))
   await advanceTime()
 }

@@ -5,7 +5,7 @@ import { createEvent } from '../builders'
 import {
   advanceTime,
   getDotTitles,
-  press,
+  pressControl,
   relaunchApp,
   renderApp,
   returnToForeground,
@@ -19,14 +19,14 @@ const expectTitle = (title: string) =>
 describe('storage', () => {
   test('the last mode is restored', async () => {
     const services = await renderApp()
-    await press('Month')
+    await pressControl('Month')
     await relaunchApp(services)
     expectTitle('February')
   })
 
   test('onboarding appears on the first launch only', async () => {
     const services = await renderApp({ settings: { onboarded: false } })
-    await press('Continue')
+    await pressControl('Continue')
     await relaunchApp(services)
     expectTitle('Wednesday')
   })
@@ -45,30 +45,30 @@ describe('storage', () => {
     services.storage.failsReads = true
     await relaunchApp(services)
     services.storage.failsReads = false
-    await press('Try again')
+    await pressControl('Try again')
     expectTitle('February')
   })
 
   test('a failed settings write can be retried', async () => {
     const services = await renderApp()
     services.storage.failsWrites = true
-    await press('Month')
+    await pressControl('Month')
     services.storage.failsWrites = false
-    await press('Try again')
+    await pressControl('Try again')
     await relaunchApp(services)
     expectTitle('February')
   })
 
   test('a failed drawing write keeps the stroke for another attempt', async () => {
     const { storage } = await renderApp({ drawings: [] })
-    await press('Start drawing')
+    await pressControl('Start drawing')
     await setViewSize('draw-canvas')
-    await press('Ring')
+    await pressControl('Ring')
     storage.failsWrites = true
-    await press('Save')
+    await pressControl('Save')
     expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t be saved/)
     storage.failsWrites = false
-    await press('Save')
+    await pressControl('Save')
     expect(storage.items.has('meander.drawing.day')).toBe(true)
   })
 })
@@ -81,10 +81,10 @@ test('the error boundary leads back to the Timeline', async () => {
     .mockImplementation(() => {
       throw new Error('Layout failed')
     })
-  await press('Year')
+  await pressControl('Year')
   computeLayout.mockRestore()
   consoleError.mockRestore()
-  await press('Try again')
+  await pressControl('Try again')
   expectTitle('Wednesday')
 })
 
@@ -109,12 +109,12 @@ describe('time', () => {
     'a restart for a stale time zone waits until %s is closed',
     async buttonName => {
       const { system, reloadJavaScript } = await renderApp()
-      await press(buttonName)
+      await pressControl(buttonName)
       system.isTimeZoneStale.mockReturnValue(true)
       setTimeZone('America/New_York')
       await returnToForeground()
       expect(reloadJavaScript).not.toHaveBeenCalled()
-      await press('Cancel')
+      await pressControl('Cancel')
       expect(reloadJavaScript).toHaveBeenCalledTimes(1)
     },
   )
@@ -135,22 +135,22 @@ describe('a widget link', () => {
 
   test('returns from another period and tab to the current period', async () => {
     await renderApp({ settings: { lastMode: 'year' } })
-    await press('Next year')
-    await press('Settings')
+    await pressControl('Next year')
+    await pressControl('Settings')
     await openLink('meander://timeline?mode=month')
     expect(screen.getByRole('button', { name: /^February, 2027/ })).toBeTruthy()
   })
 
   test('that is invalid opens the Timeline', async () => {
     await renderApp()
-    await press('Settings')
+    await pressControl('Settings')
     await openLink('meander://elsewhere?mode=decade')
     expectTitle('Wednesday')
   })
 
   test('closes an open sheet', async () => {
     await renderApp({ events: [createEvent('Call', '15:00', '15:30')] })
-    await press(/^Call,/)
+    await pressControl(/^Call,/)
     await openLink('meander://timeline?mode=day')
     expect(screen.queryByText('Open in Calendar')).toBeNull()
   })

@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native'
 import { CHANGE_DEBOUNCE_MS } from '@/store/startSystemSync'
 import { MINUTE_MS } from '@/utils/timeRange'
 import { createEvent } from '../builders'
-import { advanceTime, getDotTitles, press, renderApp, returnToForeground } from '../renderApp'
+import {
+  advanceTime,
+  getDotTitles,
+  pressControl,
+  renderApp,
+  returnToForeground,
+} from '../renderApp'
 import { getDotFractions } from '../timelineQueries'
 
 const call = createEvent('Call', '15:00', '15:30')
@@ -40,7 +46,7 @@ describe('a slow read', () => {
   test('of a new period does not look free', async () => {
     const { calendar } = await renderApp()
     calendar.delayMs = 5000
-    await press('Year')
+    await pressControl('Year')
     expect(screen.getByTestId('now-and-next')).toHaveTextContent(/Loading…/)
   })
 
@@ -49,7 +55,7 @@ describe('a slow read', () => {
       events: [createEvent('Market', '2027-02-11T10:00', '2027-02-11T11:00')],
     })
     calendar.delayMs = 5000
-    await press('Next day')
+    await pressControl('Next day')
     expect(getDotTitles()).toEqual(['Market'])
   })
 })
@@ -74,7 +80,7 @@ describe('a failed read', () => {
   test('of the events is retried on the next minute', async () => {
     const { calendar } = await renderApp({ events: [call] })
     calendar.failsReads = true
-    await press('Year')
+    await pressControl('Year')
     calendar.failsReads = false
     await advanceTime(MINUTE_MS)
     expect(getDotTitles()).toEqual(['Call'])
@@ -106,7 +112,7 @@ describe('access', () => {
 
   test('that is revoked closes an open Event sheet', async () => {
     const { calendar } = await renderApp({ events: [call] })
-    await press(/^Call,/)
+    await pressControl(/^Call,/)
     calendar.access = 'denied'
     await returnToForeground()
     expect(screen.queryByText('Call')).toBeNull()
@@ -115,14 +121,14 @@ describe('access', () => {
   test('that is granted in the system settings takes effect on return', async () => {
     const { calendar, system } = await renderApp({ access: 'denied', events: [call] })
     system.openSettings.mockImplementation(async () => Object.assign(calendar, { access: 'full' }))
-    await press('Open Settings')
+    await pressControl('Open Settings')
     await returnToForeground()
     expect(getDotTitles()).toEqual(['Call'])
   })
 
   test('that is granted at the prompt shows the dot without a restart', async () => {
     await renderApp({ access: 'undetermined', events: [call] })
-    await press('Allow access')
+    await pressControl('Allow access')
     expect(getDotFractions()).toEqual([expect.closeTo(0.5, 3)])
   })
 })

@@ -2,26 +2,32 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import { trigger } from 'react-native-haptic-feedback'
 import { androidConventions } from '@/services/device/calendar/platformConventions'
 import { createCalendar, HOME_CALENDAR, NIGHT_SHIFT_HOURS } from '../builders'
-import { advanceTime, getDotTitles, press, renderApp, returnToForeground } from '../renderApp'
+import {
+  advanceTime,
+  getDotTitles,
+  pressControl,
+  renderApp,
+  returnToForeground,
+} from '../renderApp'
 
 const HOLIDAYS_CALENDAR = createCalendar('Holidays', { allowsModifications: false })
 
 const openForm = async options => {
   const services = await renderApp(options)
-  await press('Add event')
+  await pressControl('Add event')
   return services
 }
 
 const typeText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text)
 
 const pickValue = async (field, value) => {
-  await press(new RegExp(`^${field}, `))
+  await pressControl(new RegExp(`^${field}, `))
   fireEvent(screen.getByTestId('date-picker'), 'change', new Date(value))
   fireEvent(screen.getByTestId('date-picker'), 'close')
 }
 
 const pickCalendar = async index => {
-  await press(/^Calendar, /)
+  await pressControl(/^Calendar, /)
   fireEvent(screen.getByLabelText('Calendar'), 'change', { nativeEvent: { newIndex: index } })
 }
 
@@ -29,7 +35,7 @@ const enableAllDay = () => fireEvent(screen.getByRole('switch'), 'valueChange', 
 
 const saveEvent = async (title = 'Dentist') => {
   typeText('Title', title)
-  await press('Save')
+  await pressControl('Save')
   await advanceTime()
 }
 
@@ -54,8 +60,8 @@ test('acceptance check 8: Add event', async () => {
 describe('dates and times', () => {
   test('the form starts on the selected date at the next full hour', async () => {
     await renderApp({ now: '2027-02-10T14:20' })
-    await press(/^Next day/)
-    await press('Add event')
+    await pressControl(/^Next day/)
+    await pressControl('Add event')
     expectButtons('Start date, 11 Feb 2027', 'Start time, 15:00', 'End time, 16:00')
   })
 
@@ -73,7 +79,7 @@ describe('dates and times', () => {
     })
     for (const expectedChipCount of [1, 1, 0]) {
       expect(screen.queryAllByTestId('all-day-chip')).toHaveLength(expectedChipCount)
-      await press(/^Next day/)
+      await pressControl(/^Next day/)
     }
   })
 
@@ -82,7 +88,7 @@ describe('dates and times', () => {
     [false, 'Start time, 3:00 PM'],
   ])('the picker follows uses24HourClock %s in a US locale', async (uses24HourClock, name) => {
     await openForm({ now: '2027-02-10T14:20', regional: { uses24HourClock, isMonthFirst: true } })
-    await press(name)
+    await pressControl(name)
     expect(screen.getByTestId('date-picker').props).toMatchObject({ mode: 'time', uses24HourClock })
     expectButtons('Start date, Feb 10, 2027')
   })
@@ -119,14 +125,14 @@ describe('the calendar', () => {
     const { calendar } = await openForm()
     await pickCalendar(1)
     await saveEvent()
-    await press('Add event')
+    await pressControl('Add event')
     expect(calendar.createdDrafts[0].calendarId).toBe('work')
     expectButtons('Calendar, Work')
   })
 
   test('picker lists only writable calendars', async () => {
     await openForm({ calendars: [HOLIDAYS_CALENDAR, HOME_CALENDAR] })
-    await press('Calendar, Home')
+    await pressControl('Calendar, Home')
     expect(screen.getByLabelText('Calendar').props.items).toMatchObject([{ label: 'Home' }])
   })
 
@@ -139,12 +145,12 @@ describe('the calendar', () => {
   test('becomes available, with the typed text kept, once access is granted', async () => {
     const { calendar, system } = await openForm({ access: 'denied' })
     typeText('Title', 'Dentist')
-    await press('Open Settings')
+    await pressControl('Open Settings')
     expect(system.openSettings).toHaveBeenCalled()
 
     calendar.access = 'full'
     await returnToForeground()
-    await press('Save')
+    await pressControl('Save')
     expect(calendar.events).toMatchObject([{ title: 'Dentist' }])
   })
 })
@@ -174,7 +180,7 @@ describe('saving', () => {
     expect(screen.getByText('Couldn’t save the event')).toBeOnTheScreen()
 
     calendar.failsCreate = false
-    await press('Try again')
+    await pressControl('Try again')
     expect(calendar.createdDrafts).toEqual([
       {
         calendarId: 'work',
@@ -210,7 +216,7 @@ describe('saving', () => {
     await pickValue('Start time', '2027-02-10T05:00')
     await saveEvent()
     expect(screen.getByText('Event added outside your day hours.')).toBeOnTheScreen()
-    await press('Show week')
+    await pressControl('Show week')
     await advanceTime(1000)
     expect(getDotTitles()).toEqual(['Dentist'])
   })
@@ -219,7 +225,7 @@ describe('saving', () => {
     await openForm({ settings: { selectedCalendarIds: ['home'], lastCalendarId: 'work' } })
     await saveEvent()
     expect(screen.getByText('Event added to “Work”, which is hidden.')).toBeOnTheScreen()
-    await press('Show')
+    await pressControl('Show')
     expect(getDotTitles()).toEqual(['Dentist'])
   })
 
@@ -233,7 +239,7 @@ describe('saving', () => {
 describe('leaving', () => {
   test('an unedited form closes without a question', async () => {
     const { system } = await openForm()
-    await press('Cancel')
+    await pressControl('Cancel')
     expect(system.confirm).not.toHaveBeenCalled()
     expect(isFormOpen()).toBe(false)
   })
@@ -242,7 +248,7 @@ describe('leaving', () => {
     const { system } = await openForm()
     system.confirm.mockResolvedValue(isConfirmed)
     typeText('Notes', 'Bring the X-ray')
-    await press('Cancel')
+    await pressControl('Cancel')
     expect(system.confirm).toHaveBeenCalledTimes(1)
     expect(isFormOpen()).toBe(!isConfirmed)
   })

@@ -5,11 +5,17 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { androidConventions } from '@/services/device/calendar/platformConventions'
 import { createEvent } from '../builders'
 import { buildAndroidAllDayRow } from '../native/calendarRowBuilders'
-import { advanceTime, getDotTitles, press, renderApp, returnToForeground } from '../renderApp'
+import {
+  advanceTime,
+  getDotTitles,
+  pressControl,
+  renderApp,
+  returnToForeground,
+} from '../renderApp'
 
 const openMonthSheet = async options => {
   const services = await renderApp(options)
-  await press(/Choose a date$/)
+  await pressControl(/Choose a date$/)
   return services
 }
 
@@ -48,8 +54,8 @@ test('acceptance check 12: Month jump', async () => {
     settings: { lastMode: 'week' },
     events: [createEvent('Review', '2027-03-03T10:00', '2027-03-03T11:00')],
   })
-  await press('Next month')
-  await press(/^Wednesday 3 March 2027/)
+  await pressControl('Next month')
+  await pressControl(/^Wednesday 3 March 2027/)
   await advanceTime(1000)
 
   expect(screen.getByRole('button', { name: 'Day', selected: true })).toBeOnTheScreen()
@@ -108,7 +114,7 @@ describe('screen readers', () => {
 
   test('a change of month is announced', async () => {
     await openMonthSheet()
-    await press('Previous month')
+    await pressControl('Previous month')
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('January 2027')
   })
 })
@@ -130,9 +136,9 @@ describe('navigation', () => {
 
   test('"This month" returns to the current month', async () => {
     await openMonthSheet()
-    await press('Next month')
-    await press('Next month')
-    await press('This month')
+    await pressControl('Next month')
+    await pressControl('Next month')
+    await pressControl('This month')
     expect(screen.getByRole('heading', { name: 'February 2027' })).toBeOnTheScreen()
   })
 })
@@ -157,7 +163,7 @@ describe('a month that is not loaded', () => {
   test('is not shown as free during a slow read', async () => {
     const { calendar } = await openMonthSheet()
     calendar.delayMs = 5000
-    await press('Next month')
+    await pressControl('Next month')
     expect(getDay('3 March')).toHaveAccessibleName(/events not loaded$/)
     await advanceTime(5000)
     expect(getDay('3 March')).toHaveAccessibleName(/no events$/)
@@ -168,12 +174,12 @@ describe('a month that is not loaded', () => {
       events: [createEvent('Review', '2027-03-03T10:00', '2027-03-03T11:00')],
     })
     calendar.failsReads = true
-    await press('Next month')
+    await pressControl('Next month')
     expect(screen.getByText('Couldn’t load events')).toBeOnTheScreen()
     expect(getDay('3 March')).toHaveAccessibleName(/events not loaded$/)
 
     calendar.failsReads = false
-    await press('Try again')
+    await pressControl('Try again')
     expect(getMarkedDays()).toEqual([3])
   })
 

@@ -4,7 +4,7 @@ import { trigger } from 'react-native-haptic-feedback'
 import * as timelineLayout from '@/features/timeline/layout/computeTimelineLayout'
 import { DAY_MS, MINUTE_MS } from '@/utils/timeRange'
 import { createCalendar, createEvent } from '../builders'
-import { advanceTime, onAppCommit, press, renderApp, setViewSize } from '../renderApp'
+import { advanceTime, onAppCommit, pressControl, renderApp, setViewSize } from '../renderApp'
 import { getLinePoint } from '../timelineQueries'
 
 const events = [createEvent('Call', '15:00', '16:00'), createEvent('Dinner', '19:00', '20:00')]
@@ -48,7 +48,7 @@ test.each([
   await renderApp({ events })
   await advanceTime(SETTLE_MS)
   const computeLayout = jest.spyOn(timelineLayout, 'computeTimelineLayout').mockClear()
-  await press(name)
+  await pressControl(name)
   expect(computeLayout).toHaveBeenCalledTimes(1)
 })
 
@@ -67,7 +67,7 @@ test('a year of 2,500 events mounts fewer than 150 views', async () => {
 
 test('a stroke causes no render per touch move', async () => {
   await renderApp()
-  await press('Redraw')
+  await pressControl('Redraw')
   await setViewSize('draw-canvas')
   const sendTouch = (callbackName, x) =>
     sendGestureEvent('stroke', callbackName, { changedTouches: [{ id: 0, x, y: 200 }] })

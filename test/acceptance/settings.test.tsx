@@ -6,7 +6,7 @@ import { createManyCalendars } from '../manyCalendars'
 import {
   advanceTime,
   getDotTitles,
-  press,
+  pressControl,
   relaunchApp,
   renderApp,
   returnToForeground,
@@ -14,7 +14,7 @@ import {
 
 const IN_WORK = { calendarId: WORK_CALENDAR.id }
 
-const openTab = name => press(name)
+const openTab = name => pressControl(name)
 
 const renderSettings = async (options = {}) => {
   const services = await renderApp(options)
@@ -22,7 +22,7 @@ const renderSettings = async (options = {}) => {
   return services
 }
 
-const toggleCalendar = name => press(name, 'checkbox')
+const toggleCalendar = name => pressControl(name, 'checkbox')
 
 const getCalendarRow = name => screen.getByRole('checkbox', { name })
 
@@ -40,15 +40,15 @@ const selectOption = async (pickerLabel, itemLabel) => {
 }
 
 const enterDayHours = async (start, end) => {
-  await press(/^Day hours/)
+  await pressControl(/^Day hours/)
   await selectOption('Start', start)
   await selectOption('End', end)
 }
 
 const setWeekStart = async weekday => {
-  await press(/^Week starts on/)
+  await pressControl(/^Week starts on/)
   await selectOption('Week starts on', weekday)
-  await press('Done')
+  await pressControl('Done')
 }
 
 const emitCalendarChange = async calendar => {
@@ -130,7 +130,7 @@ describe('calendar checklist', () => {
     expect(getCalendarRow('Home')).toBeChecked()
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(message)
     calendar.failsReads = false
-    await press('Try again')
+    await pressControl('Try again')
     expect(screen.queryByText(message)).toBeNull()
   })
 
@@ -199,7 +199,7 @@ describe('day hours', () => {
     await renderSettings()
     await enterDayHours('18:00', '08:00')
     await setSwitch('Ends next day', true)
-    await press('Save')
+    await pressControl('Save')
     expect(screen.getByText('18:00 – 08:00')).toBeOnTheScreen()
   })
 
@@ -214,7 +214,7 @@ describe('day hours', () => {
   test('the row and the pickers follow the 12-hour setting', async () => {
     await renderSettings({ regional: { uses24HourClock: false } })
     await enterDayHours('12 PM', '12 AM')
-    await press('Save')
+    await pressControl('Save')
     expect(screen.getByText('12 PM – 12 AM')).toBeOnTheScreen()
   })
 })
@@ -246,7 +246,7 @@ describe('Clear drawing', () => {
 
   test('a confirmed clear removes the drawing of that mode only', async () => {
     await renderSettings()
-    await press('Clear drawing for Day')
+    await pressControl('Clear drawing for Day')
     expect(getClearButtons()).toHaveLength(3)
     await openTab('Timeline')
     expect(screen.getByText('Draw your line')).toBeVisible()
@@ -255,18 +255,18 @@ describe('Clear drawing', () => {
   test('a cancelled clear keeps the drawing', async () => {
     const { system } = await renderSettings()
     system.confirm.mockResolvedValue(false)
-    await press('Clear drawing for Day')
+    await pressControl('Clear drawing for Day')
     expect(getClearButtons()).toHaveLength(4)
   })
 
   test('a failed clear keeps the drawing and offers a retry', async () => {
     const { storage } = await renderSettings()
     storage.failsWrites = true
-    await press('Clear drawing for Week')
+    await pressControl('Clear drawing for Week')
     expect(screen.getByRole('alert')).toHaveTextContent('Your Week drawing couldn’t be cleared.')
     expect(getClearButtons()).toHaveLength(4)
     storage.failsWrites = false
-    await press('Try again')
+    await pressControl('Try again')
     expect(getClearButtons()).toHaveLength(3)
   })
 })

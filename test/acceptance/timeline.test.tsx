@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native'
 import { AccessibilityInfo, Modal } from 'react-native'
 import { EXIT_DURATION_MS } from '@/theme/motion'
 import { createEvent, NIGHT_SHIFT_HOURS } from '../builders'
-import { advanceTime, getDotTitles, press, renderApp } from '../renderApp'
+import { advanceTime, getDotTitles, pressControl, renderApp } from '../renderApp'
 import {
   getDotFractions,
   getNowFraction,
@@ -10,7 +10,7 @@ import {
   queryCanvasElements,
 } from '../timelineQueries'
 
-const closeTo = (fraction: number) => expect.closeTo(fraction, 3)
+const matchFraction = (fraction: number) => expect.closeTo(fraction, 3)
 
 describe('placement', () => {
   test('an all-day event is a chip on its own date only', async () => {
@@ -22,7 +22,7 @@ describe('placement', () => {
     const chipCounts = []
     for (let day = 10; day <= 12; day++) {
       chipCounts.push(screen.queryAllByTestId('all-day-chip').length)
-      await press('Next day')
+      await pressControl('Next day')
     }
     expect(chipCounts).toEqual([0, 1, 0])
   })
@@ -38,17 +38,17 @@ describe('placement', () => {
       settings: { lastMode: 'week' },
       events: [createEvent('Holiday', '2027-02-11', '2027-02-12')],
     })
-    expect(getDotFractions()).toEqual([closeTo(0.4286)])
+    expect(getDotFractions()).toEqual([matchFraction(0.4286)])
   })
 
   test('an event that spans the day has a tail along the whole line', async () => {
     await renderApp({ events: [createEvent('Trip', '2027-02-08T18:00', '2027-02-12T10:00')] })
-    expect(getTailFractions()).toEqual([closeTo(0), closeTo(1)])
+    expect(getTailFractions()).toEqual([matchFraction(0), matchFraction(1)])
   })
 
   test('an overnight event is clamped to the end of the day', async () => {
     await renderApp({ events: [createEvent('Shift', '19:00', '2027-02-11T07:00')] })
-    expect(getTailFractions()).toEqual([closeTo(0.75), closeTo(1)])
+    expect(getTailFractions()).toEqual([matchFraction(0.75), matchFraction(1)])
   })
 
   test('both occurrences of a repeated daylight-saving hour have their own position', async () => {
@@ -61,7 +61,7 @@ describe('placement', () => {
         createEvent('Check B', '2027-04-04T02:30+12:00', '2027-04-04T02:30+12:00'),
       ],
     })
-    expect([...getDotFractions(), getNowFraction()]).toEqual([0.1, 0.14, 0.52].map(closeTo))
+    expect([...getDotFractions(), getNowFraction()]).toEqual([0.1, 0.14, 0.52].map(matchFraction))
   })
 
   test('a night shift runs along one line through midnight', async () => {
@@ -70,7 +70,9 @@ describe('placement', () => {
       settings: NIGHT_SHIFT_HOURS,
       events: [createEvent('Shift', '19:00', '2027-02-11T07:00')],
     })
-    expect([...getTailFractions(), getNowFraction()]).toEqual([0.0714, 0.9286, 0.5714].map(closeTo))
+    expect([...getTailFractions(), getNowFraction()]).toEqual(
+      [0.0714, 0.9286, 0.5714].map(matchFraction),
+    )
   })
 
   test('an Arabic name is rendered by Text, which joins its letters, and not by SVG', async () => {
@@ -97,9 +99,9 @@ describe('placement', () => {
 describe('the now tick', () => {
   test('acceptance check 9: Now tick', async () => {
     await renderApp()
-    await press('Previous day')
+    await pressControl('Previous day')
     expect(queryCanvasElements('now-tick')).toHaveLength(0)
-    await press('Today')
+    await pressControl('Today')
     expect(queryCanvasElements('now-tick')).toHaveLength(1)
   })
 
@@ -111,7 +113,7 @@ describe('the now tick', () => {
   test('moves when the minute changes', async () => {
     await renderApp({ now: '2027-02-10T14:59:40' })
     await advanceTime(20_000)
-    expect(getNowFraction()).toEqual(closeTo(0.5))
+    expect(getNowFraction()).toEqual(matchFraction(0.5))
   })
 })
 
@@ -123,7 +125,7 @@ describe('the Event sheet', () => {
 
   test('shows the time, location and calendar', async () => {
     await renderApp({ events: [createEvent('Call', '15:00', '15:30', { location: 'Room 4' })] })
-    await press(/^Call,/)
+    await pressControl(/^Call,/)
     for (const text of ['15:00 – 15:30', 'Room 4', 'Home']) {
       expect(screen.getByText(text)).toBeTruthy()
     }
@@ -131,7 +133,7 @@ describe('the Event sheet', () => {
 
   test('shows the real end of an overnight event', async () => {
     await renderApp({ events: [createEvent('Shift', '19:00', '2027-02-11T07:00')] })
-    await press(/^Shift,/)
+    await pressControl(/^Shift,/)
     expect(screen.getByText('Wed 10 Feb, 19:00 – Thu 11 Feb, 07:00')).toBeTruthy()
   })
 
@@ -140,22 +142,22 @@ describe('the Event sheet', () => {
       regional: { isMonthFirst: true, uses24HourClock: true },
       events: [createEvent('Call', '15:00', '15:30')],
     })
-    await press(/^Call,/)
+    await pressControl(/^Call,/)
     expect(screen.getByText('15:00 – 15:30')).toBeTruthy()
   })
 
   test('hands the tapped occurrence to the system calendar', async () => {
     const { calendar } = await renderApp({ settings: { lastMode: 'week' }, events: standups })
-    await press(/^Stand-up, .*Thursday 11 February/)
-    await press('Open in Calendar')
+    await pressControl(/^Stand-up, .*Thursday 11 February/)
+    await pressControl('Open in Calendar')
     expect(calendar.openedEventIds).toEqual(['series@2027-02-11'])
   })
 
   test('says when the system calendar cannot be opened', async () => {
     const { calendar } = await renderApp({ events: standups })
     calendar.failsOpen = true
-    await press(/^Stand-up,/)
-    await press('Open in Calendar')
+    await pressControl(/^Stand-up,/)
+    await pressControl('Open in Calendar')
     expect(screen.getByRole('alert')).toHaveTextContent('Your calendar app couldn’t be opened.')
   })
 })
@@ -163,7 +165,7 @@ describe('the Event sheet', () => {
 describe('screen readers', () => {
   test('hear the summary of a new period', async () => {
     await renderApp({ events: [createEvent('Market', '2027-02-11T10:00', '2027-02-11T11:00')] })
-    await press('Next day')
+    await pressControl('Next day')
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       'Thursday, 11 February. 1 event',
     )
@@ -197,7 +199,7 @@ describe('screen readers', () => {
 
   test('get focus back when the back button closes a sheet', async () => {
     const { system } = await renderApp({ events: [createEvent('Call', '15:00', '15:30')] })
-    await press(/^Call,/)
+    await pressControl(/^Call,/)
     fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose')
     await advanceTime(EXIT_DURATION_MS)
     expect(system.moveAccessibilityFocus.mock.calls[0][0].props.testID).toBe('event-dot')

@@ -18,7 +18,7 @@ import {
   advanceTime,
   getDotTitles,
   mountApp,
-  press,
+  pressControl,
   renderApp,
   returnToForeground,
 } from '../renderApp'
@@ -38,13 +38,13 @@ const renderSyncedApp = async options => {
 }
 
 const openWidgetPreview = async () => {
-  await press('Settings')
-  await press(/^Widgets/)
+  await pressControl('Settings')
+  await pressControl(/^Widgets/)
 }
 
 const untickCalendar = async title => {
-  await press('Settings')
-  await press(title, 'checkbox')
+  await pressControl('Settings')
+  await pressControl(title, 'checkbox')
   await waitForUpdate()
 }
 
@@ -55,7 +55,7 @@ test('acceptance check 5: Calendar filter, on the widget', async () => {
   expect(getWrittenTitles(services)).toEqual(['Dentist', 'Review'])
   await untickCalendar('Work')
   for (const mode of MODES) expect(getWrittenTitles(services, mode)).toEqual(['Dentist'])
-  await press(/^Widgets/)
+  await pressControl(/^Widgets/)
   expect(getWidget().getByText('Dentist')).toBeTruthy()
   expect(getWidget().queryByText('Review')).toBeNull()
 })
@@ -65,10 +65,10 @@ test('acceptance check 10: Widget mode', async () => {
   const concert = createEvent('Concert', '2027-02-20T19:00', '2027-02-20T21:00')
   const services = await renderSyncedApp({ events: [DENTIST, concert], drawings })
   await openWidgetPreview()
-  await press('Month')
+  await pressControl('Month')
   expect(getWidget().getByText('FEBRUARY')).toBeTruthy()
   expect(getWidget().getByText('Concert')).toBeTruthy()
-  await press('Day')
+  await pressControl('Day')
   expect(getWidget().getByText('WED 10')).toBeTruthy()
   expect(getWidget().getByText('Dentist')).toBeTruthy()
   expect(getWidget().queryByText('Concert')).toBeNull()
@@ -129,7 +129,7 @@ test('a Week widget starts on the chosen weekday', async () => {
     periodEnd: '2027-02-12T23:00:00Z',
   })
   await openWidgetPreview()
-  await press('Week')
+  await pressControl('Week')
   expect(getWidget().getByText('6–12 FEB')).toBeTruthy()
 })
 
@@ -202,15 +202,15 @@ test('a change in another calendar app reaches the widgets', async () => {
 test('browsing and switching modes write nothing', async () => {
   const services = await renderSyncedApp({ events: [DENTIST] })
   services.widgets.writeRecord.mockClear()
-  await press('Next day')
-  await press('Year')
+  await pressControl('Next day')
+  await pressControl('Year')
   await waitForUpdate()
   expect(services.widgets.writeRecord).not.toHaveBeenCalled()
 })
 
 test('a change while another day is browsed is written for the current day', async () => {
   const services = await renderSyncedApp({ events: [DENTIST] })
-  await press('Next day')
+  await pressControl('Next day')
   services.calendar.events.push(REVIEW)
   services.calendar.emitChange()
   await waitForUpdate()
@@ -232,7 +232,7 @@ test('a failed write leaves the Timeline working, and is retried within a minute
 
 test('an update finishes without timers when the app leaves the foreground', async () => {
   const services = await renderSyncedApp({ events: [DENTIST, REVIEW] })
-  await press('Settings')
+  await pressControl('Settings')
   const { currentState } = AppState
   Object.assign(AppState, { currentState: 'background' })
   await act(async () => fireEvent.press(screen.getByRole('checkbox', { name: 'Work' })))
@@ -243,6 +243,6 @@ test('an update finishes without timers when the app leaves the foreground', asy
 test('a mode without a drawing shows "Open to draw" in every size', async () => {
   await renderSyncedApp({ drawings: [createDrawing('day')] })
   await openWidgetPreview()
-  await press('Week')
+  await pressControl('Week')
   expect(screen.getAllByText('Open to draw')).toHaveLength(4)
 })

@@ -12,10 +12,10 @@ export const interpolatePoints = (from: Point, to: Point, count = 20): Point[] =
 export const createTouchscreen = async (page: Page) => {
   const session = await page.context().newCDPSession(page)
   const fingers = new Map<number, Point>()
-  const send = (type, touchPoints) =>
-    session.send('Input.dispatchTouchEvent', { type, touchPoints })
-  const sendAll = (type: string) =>
-    send(
+  const sendTouchEvent = (type, touchPoints) =>
+    session.sendTouchEvent('Input.dispatchTouchEvent', { type, touchPoints })
+  const sendAllFingers = (type: string) =>
+    sendTouchEvent(
       type,
       [...fingers].map(([id, point]) => ({ id, ...point })),
     )
@@ -23,22 +23,22 @@ export const createTouchscreen = async (page: Page) => {
   return {
     pressFinger: (point: Point, id = 0) => {
       fingers.set(id, point)
-      return sendAll('touchStart')
+      return sendAllFingers('touchStart')
     },
     moveFinger: async (points: Point[], id = 0) => {
       for (const point of points) {
         fingers.set(id, point)
-        await sendAll('touchMove')
+        await sendAllFingers('touchMove')
       }
     },
     liftFinger: (id = 0) => {
       const point = fingers.get(id)
       fingers.delete(id)
-      return send('touchEnd', [{ id, ...point }])
+      return sendTouchEvent('touchEnd', [{ id, ...point }])
     },
     cancelTouches: () => {
       fingers.clear()
-      return send('touchCancel', [])
+      return sendTouchEvent('touchCancel', [])
     },
   }
 }

@@ -1,6 +1,6 @@
 import { Checkbox } from 'expo-checkbox'
 import { createManyCalendars } from '../../../../test/manyCalendars'
-import { press, renderApp } from '../../../../test/renderApp'
+import { pressControl, renderApp } from '../../../../test/renderApp'
 
 // Each render of a row renders its checkbox once.
 jest.mock('expo-checkbox', () => ({ Checkbox: jest.fn(() => null) }))
@@ -10,8 +10,8 @@ test.each([
   ['an account', 'Hide all in Google', 'button', 20],
 ])('toggling %s among 60 renders only the changed rows', async (_target, name, role, rowCount) => {
   await renderApp({ calendars: createManyCalendars(60) })
-  await press('Settings')
+  await pressControl('Settings')
   Checkbox.mockClear()
-  await press(name, role)
+  await pressControl(name, role)
   expect(Checkbox).toHaveBeenCalledTimes(rowCount)
 })
