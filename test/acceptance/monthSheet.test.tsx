@@ -120,11 +120,16 @@ describe('screen readers', () => {
 })
 
 describe('navigation', () => {
-  test('a swipe to the left advances, and a short drag does not', async () => {
+  test('a swipe to the left advances', async () => {
     await openMonthSheet()
     await swipeGrid(-120)
-    await swipeGrid(-20)
     expect(screen.getByRole('heading', { name: 'March 2027' })).toBeOnTheScreen()
+  })
+
+  test('a short drag keeps the month', async () => {
+    await openMonthSheet()
+    await swipeGrid(-20)
+    expect(screen.getByRole('heading', { name: 'February 2027' })).toBeOnTheScreen()
   })
 
   test('a swipe to the right advances in a right-to-left layout', async () => {

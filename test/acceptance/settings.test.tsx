@@ -122,16 +122,28 @@ describe('calendar checklist', () => {
     expect(screen.queryByText('No calendar access')).toBeNull()
   })
 
-  test('a failed read keeps the list, is announced and can be retried', async () => {
-    const { calendar } = await renderSettings()
+  describe('after a failed read', () => {
     const message = 'Couldn’t read your calendars'
-    calendar.failsReads = true
-    await emitCalendarChange(calendar)
-    expect(getCalendarRow('Home')).toBeChecked()
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(message)
-    calendar.failsReads = false
-    await pressControl('Try again')
-    expect(screen.queryByText(message)).toBeNull()
+    let calendar
+    beforeEach(async () => {
+      calendar = (await renderSettings()).calendar
+      calendar.failsReads = true
+      await emitCalendarChange(calendar)
+    })
+
+    test('the list is kept', () => {
+      expect(getCalendarRow('Home')).toBeChecked()
+    })
+
+    test('the failure is announced', () => {
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(message)
+    })
+
+    test('a successful retry removes the message', async () => {
+      calendar.failsReads = false
+      await pressControl('Try again')
+      expect(screen.queryByText(message)).toBeNull()
+    })
   })
 
   test('access granted in the system settings lists the calendars on return', async () => {

@@ -217,17 +217,26 @@ test('a change while another day is browsed is written for the current day', asy
   expect(getTitles(getWrittenRecord(services).snapshots[0])).toEqual(['Dentist', 'Review'])
 })
 
-test('a failed write leaves the Timeline working, and is retried within a minute', async () => {
-  const services = await renderSyncedApp({ events: [DENTIST] })
-  services.widgets.writeRecord.mockRejectedValue(new Error('disk full'))
-  services.calendar.events.push(REVIEW)
-  services.calendar.emitChange()
-  await waitForUpdate()
-  expect(getDotTitles()).toEqual(['Dentist', 'Review'])
-  expect(screen.queryByRole('alert')).toBeNull()
-  services.widgets.writeRecord.mockReset()
-  await advanceTime(MINUTE_MS)
-  expect(getWrittenTitles(services)).toEqual(['Dentist', 'Review'])
+describe('a failed write', () => {
+  let services
+  beforeEach(async () => {
+    services = await renderSyncedApp({ events: [DENTIST] })
+    services.widgets.writeRecord.mockRejectedValue(new Error('disk full'))
+    services.calendar.events.push(REVIEW)
+    services.calendar.emitChange()
+    await waitForUpdate()
+  })
+
+  test('leaves the Timeline working', () => {
+    expect(getDotTitles()).toEqual(['Dentist', 'Review'])
+    expect(screen.queryByRole('alert')).toBeNull()
+  })
+
+  test('is retried within a minute', async () => {
+    services.widgets.writeRecord.mockReset()
+    await advanceTime(MINUTE_MS)
+    expect(getWrittenTitles(services)).toEqual(['Dentist', 'Review'])
+  })
 })
 
 test('an update finishes without timers when the app leaves the foreground', async () => {

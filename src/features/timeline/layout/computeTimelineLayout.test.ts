@@ -102,13 +102,12 @@ describe('dots and tails', () => {
     })
   })
 
-  it('skips events outside the window, and all-day events in Day mode', () => {
-    const events = [
-      createDayEvent(0, 24, { allDay: true }),
-      createDayEvent(5, 7),
-      createDayEvent(23, 24),
-    ]
-    expect(layOutDay(events).events).toEqual([])
+  it('skips events outside the window', () => {
+    expect(layOutDay([createDayEvent(5, 7), createDayEvent(23, 24)]).events).toEqual([])
+  })
+
+  it('skips all-day events in Day mode', () => {
+    expect(layOutDay([createDayEvent(0, 24, { allDay: true })]).events).toEqual([])
   })
 
   it('gives an all-day event a tail from two days on', () => {
@@ -164,13 +163,19 @@ describe('labels', () => {
     )
   })
 
-  it('alternate sides and show start times where there is space', () => {
+  describe('of widely spaced events', () => {
     const { events, labels } = layOutDay(
       [8, 14, 20].map(hour => createDayEvent(hour, hour + 1)),
       { style: { ...getAppLayoutStyle(1), showsScale: false } },
     )
-    expect(events.map(dot => dot.labelSide)).toEqual(['left', 'right', 'left'])
-    expect(labels.map(label => label.timeText)).toEqual(['08:00', '14:00', '20:00'])
+
+    it('alternate sides', () => {
+      expect(events.map(dot => dot.labelSide)).toEqual(['left', 'right', 'left'])
+    })
+
+    it('show start times', () => {
+      expect(labels.map(label => label.timeText)).toEqual(['08:00', '14:00', '20:00'])
+    })
   })
 
   it('truncate a title that is wider than the viewport', () => {
