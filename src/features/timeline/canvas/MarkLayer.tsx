@@ -5,7 +5,9 @@ import { useColors } from '@/theme/useColors'
 import { toSvgPath } from '@/utils/polyline'
 import { getLineEnds } from '../layout/lineEnds'
 import type { TimelineLayout } from '../layout/types'
-import { buildMarkPaths, toSegmentPath, type MarkPath } from './markPaths'
+import { buildMarkPaths, type MarkPath } from './markPaths'
+
+const LEADER_OPACITY = 0.6
 
 interface MarkLayerProps {
   layout: TimelineLayout
@@ -15,8 +17,8 @@ interface MarkLayerProps {
 
 /** The SVG paths of leader lines, tails, the arrowhead, bars and dots. */
 export const MarkLayer = memo(({ layout, finishedTime }: MarkLayerProps) => {
-  const { background, separator, lineElapsed, lineRemaining } = useColors()
-  const { tails, bars, outlines, dots } = buildMarkPaths(layout, finishedTime, background)
+  const { background, lineElapsed, lineRemaining } = useColors()
+  const { leaders, tails, bars, outlines, dots } = buildMarkPaths(layout, finishedTime, background)
 
   const getStroke = ({ color, isFinished, path, width }: MarkPath) => {
     const visibleColor = getVisibleColor(color, background)
@@ -26,11 +28,9 @@ export const MarkLayer = memo(({ layout, finishedTime }: MarkLayerProps) => {
 
   return (
     <>
-      <StrokePath
-        d={toSegmentPath(layout.labels.flatMap(label => label.leader ?? []))}
-        stroke={separator}
-        strokeWidth={1}
-      />
+      {leaders.map(leader => (
+        <StrokePath key={leader.key} strokeOpacity={LEADER_OPACITY} {...getStroke(leader)} />
+      ))}
       {tails.map(tail => (
         <StrokePath key={tail.key} testID="event-tails" {...getStroke(tail)} />
       ))}

@@ -2,6 +2,8 @@ import type { Point } from '@/types/geometry'
 import { toSvgPath } from '@/utils/polyline'
 import type { Segment, TimelineLayout } from '../layout/types'
 
+const LEADER_WIDTH = 1
+
 /** All marks of one colour, width and state, as one SVG path. */
 export interface MarkPath {
   key: string
@@ -12,6 +14,7 @@ export interface MarkPath {
 }
 
 export interface MarkPaths {
+  leaders: MarkPath[]
   tails: MarkPath[]
   bars: MarkPath[]
   outlines: MarkPath[]
@@ -47,11 +50,15 @@ export const buildMarkPaths = (
   finishedTime: number,
   background: string,
 ): MarkPaths => {
+  const leaders = createPathGroups()
   const tails = createPathGroups()
   const bars = createPathGroups()
   const outlines = createPathGroups()
   const dots = createPathGroups()
 
+  for (const { leader, event } of layout.labels) {
+    if (leader) leaders.addPath(toSegmentPath([leader]), event.color, LEADER_WIDTH, false)
+  }
   for (const bar of layout.bars) {
     bars.addPath(toSegmentPath([bar]), bar.color, bar.width, bar.end <= finishedTime)
   }
@@ -67,6 +74,7 @@ export const buildMarkPaths = (
     }
   }
   return {
+    leaders: leaders.getPaths(),
     tails: tails.getPaths(),
     bars: bars.getPaths(),
     outlines: outlines.getPaths(),

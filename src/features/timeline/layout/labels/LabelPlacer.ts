@@ -26,6 +26,9 @@ import { findTierPosition, type TierSlot } from './tiers'
 /** Without a leader, every other dot must be this much further from a label than its own. */
 const AMBIGUITY_MARGIN = 3
 
+/** A label this close to the edge of a dot reads as its name. */
+const BESIDE_DISTANCE = 9
+
 const FALLBACK_REACH_IN_EMS = 12
 
 /** The gaps between a leader and its dot, and between it and its label. */
@@ -62,7 +65,10 @@ export class LabelPlacer {
   placeLabel(dot: PlacedEvent, options: LabelOptions, slot?: TierSlot): boolean {
     const { input, track, metrics, obstacles } = this
     const normal = getNormalAtFraction(track.line, dot.startFraction)
-    const request = createLabelRequest(dot, normal, options, metrics.title, obstacles.forText)
+    const request = createLabelRequest(dot, normal, options, metrics.title, {
+      textObstacles: obstacles.forText,
+      isBesideOtherDot: rect => this.hasOtherDotWithin(dot, rect, dot.radius + BESIDE_DISTANCE),
+    })
     const findNearPosition = (nearRequest: LabelRequest): LabelPosition | null => {
       if (slot) return findTierPosition(nearRequest, slot, track, input.viewport)
       return nearRequest.minLeaderLength > 0
@@ -138,16 +144,19 @@ export class LabelPlacer {
   }
 
   private isUnambiguous(dot: PlacedEvent, rect: Rect): boolean {
+    return !this.hasOtherDotWithin(dot, rect, getDistanceToRect(dot, rect) + AMBIGUITY_MARGIN)
+  }
+
+  private hasOtherDotWithin(dot: PlacedEvent, rect: Rect, limit: number): boolean {
     const { dots } = this
-    const limit = getDistanceToRect(dot, rect) + AMBIGUITY_MARGIN
     const top = rect.y - limit
     const bottom = rect.y + rect.height + limit
     for (let index = 0; index < dots.length; index++) {
       const other = dots[index]
       if (other.y < top || other.y > bottom || other === dot) continue
-      if (getDistanceToRect(other, rect) < limit) return false
+      if (getDistanceToRect(other, rect) < limit) return true
     }
-    return true
+    return false
   }
 
   /** The leader runs along the ray of `position` from `origin`, which may be the edge of the dot. */

@@ -1,5 +1,4 @@
 import type { Point } from '@/types/geometry'
-import type { OccupancyGrid } from '../geometry/OccupancyGrid'
 import { getTextMetrics, measurePrefix, measureText, type TextMetrics } from '../text/textWidth'
 import type { PlacedEvent } from '../types'
 import type { LabelRequest } from './labelSearch'
@@ -44,7 +43,7 @@ export const createLabelRequest = (
   normal: Point,
   options: LabelOptions,
   metrics: TextMetrics,
-  textObstacles: OccupancyGrid,
+  surroundings: Pick<LabelRequest, 'textObstacles' | 'isBesideOtherDot'>,
 ): LabelRequest => {
   const { title } = dot.event
   const titleWidth = measureText(title, metrics)
@@ -67,7 +66,8 @@ export const createLabelRequest = (
     minWidth,
     width: Math.max(minWidth, Math.min(titleWidth, maxWidth)),
     height: Math.ceil(metrics.lineHeight),
-    textObstacles,
+    textObstacles: surroundings.textObstacles,
+    isBesideOtherDot: surroundings.isBesideOtherDot,
   }
 }
 

@@ -24,6 +24,8 @@ export interface LabelRequest {
   /** The width of the whole title. */
   titleWidth: number
   textObstacles: OccupancyGrid
+  /** True when a label at `rect` would be read as the name of another dot, despite its leader. */
+  isBesideOtherDot: (rect: Rect) => boolean
 }
 
 export interface LabelPosition extends Rect {
@@ -41,6 +43,7 @@ const LEADER_GAPS = [11, 18, 27, 36, 46, 58, 70, 84, 100, 116, 132, 148, 164, 18
 /** Costs are in points of distance. */
 const LEADER_COST = 8
 const CROSSING_COST = 18
+const OTHER_DOT_COST = 40
 
 const TRUNCATION_COST_PER_POINT = 0.5
 
@@ -138,6 +141,7 @@ const searchRays = (
       if (textObstacles.castRay(dot, ray, dotReach + 5, distance) < distance) {
         position.cost += CROSSING_COST
       }
+      if (request.isBesideOtherDot(position)) position.cost += OTHER_DOT_COST
       if (position.cost >= costLimit) continue
       position.hasLeader = true
       best = position
