@@ -13,7 +13,7 @@ export const createTouchscreen = async (page: Page) => {
   const session = await page.context().newCDPSession(page)
   const fingers = new Map<number, Point>()
   const sendTouchEvent = (type, touchPoints) =>
-    session.sendTouchEvent('Input.dispatchTouchEvent', { type, touchPoints })
+    session.send('Input.dispatchTouchEvent', { type, touchPoints })
   const sendAllFingers = (type: string) =>
     sendTouchEvent(
       type,
