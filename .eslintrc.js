@@ -23,7 +23,7 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 const featureZones = readdirSync(`${__dirname}/src/features`).map(feature => ({
   target: `./src/features/${feature}`,
   from: './src/features',
-  except: [`./${feature}`, './timeline'],
+  except: [...new Set([`./${feature}`, './timeline'])],
   message: 'A feature may import no other feature except timeline.',
 }))
 
