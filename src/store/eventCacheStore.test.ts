@@ -53,8 +53,9 @@ test('a reply that arrives after access was revoked is discarded', async () => {
 
 test('the number of cached ranges is bounded', async () => {
   const { loadRange, getEntries } = await setUpCache()
-  for (let day = 0; day < 100; day++)
-    {await loadRange({ start: day * DAY_MS, end: (day + 1) * DAY_MS })}
+  for (let day = 0; day < 100; day++) {
+    await loadRange({ start: day * DAY_MS, end: (day + 1) * DAY_MS })
+  }
   expect(getEntries().size).toBe(MAX_CACHED_RANGE_COUNT)
 })
 

@@ -1,5 +1,5 @@
-import { createTestStores } from '../../test/createTestStores'
 import { NIGHT_SHIFT_HOURS } from '../../test/builders'
+import { createTestStores } from '../../test/createTestStores'
 
 const setUpTimeline = async (now: string, settings = {}) => {
   const { stores } = await createTestStores({ now, settings })

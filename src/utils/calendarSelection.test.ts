@@ -1,6 +1,6 @@
 import fc from 'fast-check'
-import { getSelectedCalendars, SELECT_ALL_CALENDARS, toggleCalendars } from './calendarSelection'
 import { createCalendar } from '../../test/builders'
+import { getSelectedCalendars, SELECT_ALL_CALENDARS, toggleCalendars } from './calendarSelection'
 
 const calendars = ['Home', 'Health', 'Work'].map(title => createCalendar(title))
 const [home, health, work] = calendars

@@ -1,8 +1,8 @@
 import fc from 'fast-check'
 import { MODES } from '@/types/mode'
+import { NIGHT_SHIFT_HOURS } from '../../test/builders'
 import { getAdjacentPeriod, getPeriod, getPeriodAt, shiftDate } from './period'
 import { containsTime, HOUR_MS } from './timeRange'
-import { NIGHT_SHIFT_HOURS } from '../../test/builders'
 
 const settings = { dayStartHour: 7, dayEndHour: 23, endsNextDay: false, weekStart: 1 }
 const nightShift = { ...settings, ...NIGHT_SHIFT_HOURS }

@@ -1,7 +1,7 @@
 import type { CalendarRef, EventRef, TimelineEvent } from '@/types/calendar'
+import { getCalendarIds } from './calendarSelection'
 import { parseDateKey } from './dateKey'
 import { MISSING_TITLE, truncateText } from './text'
-import { getCalendarIds } from './calendarSelection'
 
 const MAX_TEXT_LENGTH = 500
 

@@ -3,8 +3,8 @@ import type { Mode } from '@/types/mode'
 import type { Period } from '@/types/time'
 import { getPeriod } from '@/utils/period'
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/utils/timeRange'
-import { createRandom, pickItem, type Random } from './random'
 import { DEFAULT_PERIOD_SETTINGS } from '../builders'
+import { createRandom, pickItem, type Random } from './random'
 
 /** 5–40 characters. */
 const TITLES = [

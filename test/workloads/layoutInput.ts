@@ -2,9 +2,9 @@ import { getAppLayoutStyle } from '@/features/timeline/layout/layoutStyle'
 import { getPriorityTime } from '@/features/timeline/layout/priorityTime'
 import type { TimelineLayoutInput } from '@/features/timeline/layout/types'
 import type { Mode } from '@/types/mode'
+import { FORMAT_OPTIONS } from '../builders'
 import { createDrawingPoints, type DrawingName } from './drawings'
 import { generateEvents, getWorkloadPeriod } from './events'
-import { FORMAT_OPTIONS } from '../builders'
 
 /** The current time of every workload, as a fraction of its period. */
 export const NOW_FRACTION = 0.4

@@ -1,7 +1,7 @@
 import { DRAWING_POINT_COUNT } from '@/types/drawing'
 import type { Point, Size } from '@/types/geometry'
-import { getPolylineLength, resamplePolyline } from '@/utils/polyline'
 import { clampValue } from '@/utils/number'
+import { getPolylineLength, resamplePolyline } from '@/utils/polyline'
 
 /** The shortest accepted stroke, as a fraction of the canvas diagonal. */
 const MIN_LENGTH_RATIO = 0.15

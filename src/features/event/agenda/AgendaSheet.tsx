@@ -4,15 +4,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import { Sheet } from '@/components/Sheet'
+import { SheetDoneAction } from '@/components/SheetDoneAction'
 import { TextButton } from '@/components/TextButton'
-import { EventSheet } from '../details/EventSheet'
 import { useClockStore } from '@/store/appContext'
 import { spacing } from '@/theme/metrics'
 import { useFontScale } from '@/theme/useFontScale'
 import type { TimelineEvent } from '@/types/calendar'
+import { EventSheet } from '../details/EventSheet'
 import { countPastItems, type AgendaItem } from './agendaItems'
 import { AgendaRow, getRowHeight } from './AgendaRow'
-import { SheetDoneAction } from '@/components/SheetDoneAction'
 
 const HANDLE_AND_HEADER_HEIGHT = 74
 const MAX_HEIGHT_RATIO = 0.85

@@ -4,9 +4,9 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { View } from 'react-native'
 import { Banner } from '@/components/Banner'
 import { FormRow } from '@/components/FormRow'
-import { useCalendarAccessAction } from '@/store/useCalendarAccessAction'
 import { useCalendarStore } from '@/store/appContext'
 import { type CalendarState, isAccessMissing } from '@/store/calendarStore'
+import { useCalendarAccessAction } from '@/store/useCalendarAccessAction'
 
 type CalendarProblem = 'loading' | 'noAccess' | 'failed' | 'readOnly'
 

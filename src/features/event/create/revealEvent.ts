@@ -2,11 +2,11 @@ import { AccessibilityInfo } from 'react-native'
 import type { AppStores } from '@/store/createAppStores'
 import type { Notice } from '@/store/noticeStore'
 import type { CalendarRef } from '@/types/calendar'
+import { toggleCalendars } from '@/utils/calendarSelection'
 import { getDateAt, getPeriod } from '@/utils/period'
 import { truncateText } from '@/utils/text'
 import { overlapsRange } from '@/utils/timeRange'
 import type { Schedule } from './schedule'
-import { toggleCalendars } from '@/utils/calendarSelection'
 
 const MAX_CALENDAR_TITLE_LENGTH = 40
 

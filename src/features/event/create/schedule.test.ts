@@ -1,8 +1,8 @@
 import fc from 'fast-check'
 import { DEFAULT_DAY_HOURS } from '@/utils/dayHours'
 import { HOUR_MS, MINUTE_MS } from '@/utils/timeRange'
-import { createSchedule, getDefaultStart, isEndBeforeStart, setAllDay, setBound } from './schedule'
 import { NIGHT_SHIFT_HOURS } from '../../../../test/builders'
+import { createSchedule, getDefaultStart, isEndBeforeStart, setAllDay, setBound } from './schedule'
 
 const createTimed = (start, end) => createSchedule(Date.parse(start), Date.parse(end))
 const createAllDay = (start, end) => setAllDay(createTimed(start, end), true)

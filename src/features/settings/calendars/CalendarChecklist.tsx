@@ -1,6 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x'
 import { useMemo } from 'react'
 import { useCalendarStore } from '@/store/appContext'
+import { getCalendarIds } from '@/utils/calendarSelection'
 import { truncateText } from '@/utils/text'
 import { StatusCard } from '../components/StatusCard'
 import { filterAccounts, groupByAccount } from './accounts'
@@ -8,7 +9,6 @@ import { AccountSection } from './AccountSection'
 import { ChecklistHeading } from './ChecklistHeading'
 import { ChecklistStatus } from './ChecklistStatus'
 import { GoogleSharingHint } from './GoogleSharingHint'
-import { getCalendarIds } from '@/utils/calendarSelection'
 
 const MAX_QUOTED_QUERY_LENGTH = 40
 

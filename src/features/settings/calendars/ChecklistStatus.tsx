@@ -2,12 +2,12 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off'
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus'
 import EyeOff from 'lucide-react-native/icons/eye-off'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
-import { useCalendarAccessAction } from '@/store/useCalendarAccessAction'
 import { useCalendarStore, useSettingsStore } from '@/store/appContext'
+import { isAccessMissing } from '@/store/calendarStore'
+import { useCalendarAccessAction } from '@/store/useCalendarAccessAction'
 import { SELECT_ALL_CALENDARS } from '@/utils/calendarSelection'
 import { StatusCard } from '../components/StatusCard'
 import { ChecklistSkeleton } from './ChecklistSkeleton'
-import { isAccessMissing } from '@/store/calendarStore'
 
 /** Explains why the checklist is empty, outdated or without a selection; otherwise renders nothing. */
 export const ChecklistStatus = () => {

@@ -1,8 +1,8 @@
 import { useCallback } from 'react'
 import { useAppStores } from '@/store/appContext'
 import type { CalendarRef } from '@/types/calendar'
-import { playHaptic } from '@/utils/haptics'
 import { toggleCalendars } from '@/utils/calendarSelection'
+import { playHaptic } from '@/utils/haptics'
 
 export type ToggleCalendars = (targets: readonly CalendarRef[]) => void
 

@@ -1,6 +1,6 @@
 import { FormRow } from '@/components/FormRow'
-import { useCalendarAccessAction } from '@/store/useCalendarAccessAction'
 import { useCalendarStore } from '@/store/appContext'
+import { useCalendarAccessAction } from '@/store/useCalendarAccessAction'
 import type { AccessStatus } from '@/types/calendar'
 import { ActionRow } from '../components/ActionRow'
 import { Section } from '../components/Section'

@@ -2,8 +2,8 @@ import { useState, type PropsWithChildren } from 'react'
 import { Card } from '@/components/Card'
 import { FormRow } from '@/components/FormRow'
 import { Sheet, SheetContent } from '@/components/Sheet'
-import { SheetHeader } from '../components/SheetHeader'
 import { SheetDoneAction } from '@/components/SheetDoneAction'
+import { SheetHeader } from '../components/SheetHeader'
 
 interface WheelRowProps extends PropsWithChildren {
   label: string

@@ -1,5 +1,6 @@
 import type { TimelineEvent } from '@/types/calendar'
 import type { Period } from '@/types/time'
+import { runSteps, type Steps } from '@/utils/steps'
 import { overlapsRange } from '@/utils/timeRange'
 import { placeDotsInLanes } from './dots/lanes'
 import { fitLine } from './fitLine'
@@ -7,7 +8,6 @@ import { createTrack } from './geometry/track'
 import { getLaneContent } from './laneLayout'
 import { getStackContent } from './stackLayout'
 import type { TimelineLayout, TimelineLayoutInput } from './types'
-import { runSteps, type Steps } from '@/utils/steps'
 
 /** Up to these counts every event has a full-size dot and a tail. Above them, dots are stacked. */
 const MAX_LANE_EVENT_COUNTS = { day: 200, week: 200, month: 60, year: 60 }

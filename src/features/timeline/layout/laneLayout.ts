@@ -1,3 +1,4 @@
+import type { Steps } from '@/utils/steps'
 import type { LaneDots } from './dots/lanes'
 import { isOnLine } from './dots/tails'
 import { crossesRect } from './geometry/rects'
@@ -10,7 +11,6 @@ import { reserveNowMarker } from './nowMarkerReservation'
 import { addDot, addLine, createObstacles, type Obstacles } from './obstacles'
 import { placeScaleMarks } from './scale/scaleMarks'
 import type { LayoutContent, PlacedEvent, PlacedLabel, TimelineLayoutInput } from './types'
-import type { Steps } from '@/utils/steps'
 
 /** Up to this count, a month or a year names every event that it can. */
 const MAX_FULLY_NAMED_COUNT = 16

@@ -9,6 +9,7 @@ import {
 } from '@/types/widget'
 import { addDaysToDateKey, parseDateKey, toDateKey } from '@/utils/dateKey'
 import { getPeriodAt } from '@/utils/period'
+import type { Steps } from '@/utils/steps'
 import { overlapsRange } from '@/utils/timeRange'
 import { getUtcOffsetMinutes } from '../utcOffset'
 import { encodeInstant } from './encoding'
@@ -22,7 +23,6 @@ import {
 } from './snapshotText'
 import { findSplitTime } from './splitTime'
 import type { Scene, WidgetRecordInput } from './types'
-import type { Steps } from '@/utils/steps'
 
 /** Bounds the record for the widget's memory limit. Beyond it, the record expires early. */
 const MAX_SNAPSHOT_COUNT = 150

@@ -1,12 +1,12 @@
 import type { TimelineEvent } from '@/types/calendar'
 import type { Rect, Size } from '@/types/geometry'
 import type { WidgetLayout, WidgetText } from '@/types/widget'
+import type { Steps } from '@/utils/steps'
 import { WIDGET_DIMENSIONS, type HomeWidgetSize } from '../widgetSizes'
+import { decodeRect } from './encoding'
 import { layOutHeaderRow } from './headerRow'
 import { FONT_SIZES, layOutLine } from './layOutLine'
 import type { Scene } from './types'
-import type { Steps } from '@/utils/steps'
-import { decodeRect } from './encoding'
 
 /** Keeps the header and the note clear of the widget's rounded corners. */
 const TEXT_INSET = 14

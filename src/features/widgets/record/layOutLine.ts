@@ -3,9 +3,9 @@ import type { LayoutStyle } from '@/features/timeline/layout/types'
 import { textStyles } from '@/theme/typography'
 import type { Rect } from '@/types/geometry'
 import type { WidgetLayout, WidgetSize } from '@/types/widget'
+import type { Steps } from '@/utils/steps'
 import { encodeLayout } from './encodeLayout'
 import type { Scene } from './types'
-import type { Steps } from '@/utils/steps'
 
 /** The size of event names and of the header. */
 export const FONT_SIZES: Record<WidgetSize, number> = {

@@ -1,11 +1,11 @@
 import type { WidgetEvent, WidgetLayout, WidgetListRow, WidgetText } from '@/types/widget'
+import type { Steps } from '@/utils/steps'
 import { UPCOMING_EVENT_COUNT, WIDGET_DIMENSIONS } from '../widgetSizes'
 import { encodeRect } from './encoding'
 import { layOutLine } from './layOutLine'
 import { OPEN_TO_ALLOW_ACCESS } from './snapshotText'
 import { measureTimeWidth } from './textWidth'
 import type { Scene } from './types'
-import type { Steps } from '@/utils/steps'
 
 const { width: WIDTH, height: HEIGHT } = WIDGET_DIMENSIONS.lockScreen
 const LINE_RECT = { x: 0, y: 2, width: 48, height: HEIGHT - 4 }

@@ -2,9 +2,9 @@ import { labelHighlights } from '@/features/timeline/layout/labels/highlights'
 import type { TimelineEvent } from '@/types/calendar'
 import type { Period } from '@/types/time'
 import { MAX_WIDGET_EVENT_COUNT } from '@/types/widget'
+import type { Steps } from '@/utils/steps'
 import { UPCOMING_EVENT_COUNT } from '../widgetSizes'
 import type { EventSelection } from './types'
-import type { Steps } from '@/utils/steps'
 
 /** Events that fill whole days keep at most this many slots from the other unfinished events. */
 const RESERVED_BACKGROUND_EVENT_COUNT = 2

@@ -2,12 +2,12 @@ import { darkColors, lightColors } from '@/theme/colors'
 import { getVisibleColor } from '@/theme/contrast'
 import type { TimelineEvent } from '@/types/calendar'
 import type { StoredWidgetSnapshot, WidgetEvent, WidgetLayouts } from '@/types/widget'
+import type { Steps } from '@/utils/steps'
 import { encodeInstant, encodeTitle } from './encoding'
 import { layOutHomeWidget } from './homeLayout'
 import { layOutLockScreenWidget } from './lockScreenLayout'
 import { formatSpokenTime, formatSummary, formatTimeText } from './snapshotText'
 import type { Scene } from './types'
-import type { Steps } from '@/utils/steps'
 
 export type SnapshotContent = Pick<
   StoredWidgetSnapshot,

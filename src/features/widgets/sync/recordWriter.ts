@@ -2,10 +2,10 @@ import type { WidgetBridge } from '@/services/WidgetBridge'
 import { MODES, type Mode } from '@/types/mode'
 import type { WidgetRecord } from '@/types/widget'
 import { getPeriodAt } from '@/utils/period'
+import type { Steps } from '@/utils/steps'
 import { buildWidgetRecord } from '../record/buildWidgetRecord'
 import type { WidgetRecordInput } from '../record/types'
 import type { TimeSlicer } from './timeSlicer'
-import type { Steps } from '@/utils/steps'
 
 export type RecordInputs = Omit<WidgetRecordInput, 'mode' | 'points'> & {
   pointsByMode: Record<Mode, WidgetRecordInput['points']>

@@ -1,8 +1,8 @@
 import type { CalendarRow } from '@/specs/NativeMeanderCalendar'
 import { DEFAULT_CALENDAR_COLOR } from '@/theme/colors'
 import type { CalendarRef } from '@/types/calendar'
-import { isIdentifier, readText } from './rowFields'
 import { MISSING_TITLE } from '@/utils/text'
+import { isIdentifier, readText } from './rowFields'
 
 const GOOGLE_ACCOUNT_TYPE = 'com.google'
 const MISSING_ACCOUNT_NAME = 'Other'

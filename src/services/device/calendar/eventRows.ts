@@ -2,12 +2,12 @@ import type { EventRow, NewEventRow } from '@/specs/NativeMeanderCalendar'
 import type { EventDraft, EventRef } from '@/types/calendar'
 import type { TimeRange } from '@/types/time'
 import { toDateKey } from '@/utils/dateKey'
+import { MISSING_TITLE } from '@/utils/text'
 import { DAY_MS, overlapsRange } from '@/utils/timeRange'
 import { createIsoFormatter } from './createIsoFormatter'
 import { formatOccurrenceId } from './occurrenceId'
 import { toUtcMidnight, type PlatformConventions } from './platformConventions'
 import { isIdentifier, readText } from './rowFields'
-import { MISSING_TITLE } from '@/utils/text'
 
 /** Bounds are clamped to these times, which keeps their ISO 8601 year at four digits. */
 const MIN_TIME = Date.UTC(1000, 0, 1)

@@ -1,7 +1,7 @@
 import type { TimelineEvent } from '@/types/calendar'
+import { clampValue } from '@/utils/number'
 import type { Track } from '../geometry/track'
 import type { TimelineLayoutInput } from '../types'
-import { clampValue } from '@/utils/number'
 
 export interface DotSize {
   radius: number

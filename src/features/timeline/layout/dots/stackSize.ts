@@ -1,9 +1,9 @@
 import type { Size } from '@/types/geometry'
+import { clampValue } from '@/utils/number'
 import { getPointAtFraction } from '@/utils/polyline'
 import type { Track } from '../geometry/track'
 import type { SlotPredicate } from './slotPredicate'
 import { buildStacks, FILL_RATIO, type StackSet } from './stacks'
-import { clampValue } from '@/utils/number'
 
 /** Above this number of events, bars replace dots. */
 const MAX_DOT_COUNT = 5000

@@ -1,5 +1,6 @@
 import type { TimelineEvent } from '@/types/calendar'
 import type { Point, Size } from '@/types/geometry'
+import { clampValue } from '@/utils/number'
 import {
   getDistance,
   getNormalAtFraction,
@@ -10,7 +11,6 @@ import {
 import { DAY_MS } from '@/utils/timeRange'
 import { isNearLine, type Track } from '../geometry/track'
 import type { PlacedEvent } from '../types'
-import { clampValue } from '@/utils/number'
 
 export const MIN_TAIL_LENGTH = 4
 

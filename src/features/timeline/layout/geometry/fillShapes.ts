@@ -72,8 +72,9 @@ export const fillPolyline = (
       const nextRight = x > right ? x : right
       const nextTop = y < top ? y : top
       const nextBottom = y > bottom ? y : bottom
-      if (nextRight - nextLeft > MAX_BOX_THICKNESS && nextBottom - nextTop > MAX_BOX_THICKNESS)
+      if (nextRight - nextLeft > MAX_BOX_THICKNESS && nextBottom - nextTop > MAX_BOX_THICKNESS) {
         break
+      }
       left = nextLeft
       right = nextRight
       top = nextTop

@@ -1,6 +1,6 @@
 import type { Point, Rect, Size } from '@/types/geometry'
-import type { Segment } from '../types'
 import { clampValue } from '@/utils/number'
+import type { Segment } from '../types'
 
 /** Returns 0 for a point inside `rect`. */
 export const getDistanceToRect = (point: Point, rect: Rect): number => {

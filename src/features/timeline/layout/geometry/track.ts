@@ -1,6 +1,6 @@
 import type { Point, Rect } from '@/types/geometry'
-import { getBounds, getDistance } from '@/utils/polyline'
 import { clampValue } from '@/utils/number'
+import { getBounds, getDistance } from '@/utils/polyline'
 
 /** 1 is the side that `getNormalAtFraction` points to. */
 export type Side = 1 | -1

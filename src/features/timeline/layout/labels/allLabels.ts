@@ -1,4 +1,5 @@
 import { getDistance } from '@/utils/polyline'
+import type { Steps } from '@/utils/steps'
 import type { Track } from '../geometry/track'
 import { cloneObstacles, createFallbackObstacles, type Obstacles } from '../obstacles'
 import type { PlacedEvent, PlacedLabel, TimelineLayoutInput } from '../types'
@@ -14,7 +15,6 @@ import {
   TIERED,
 } from './strategies'
 import { arrangeInTiers, countTierRows } from './tiers'
-import type { Steps } from '@/utils/steps'
 
 const TIER_WIDTH_IN_EMS = 14
 const MIN_TIER_WIDTH_IN_EMS = 6.8

@@ -2,8 +2,8 @@ import type { Mode } from '@/types/mode'
 import type { PeriodSettings } from '@/types/settings'
 import { getPeriod } from '@/utils/period'
 import { HOUR_MS } from '@/utils/timeRange'
-import { getScaleSteps } from './scaleSteps'
 import { FORMAT_OPTIONS } from '../../../../../test/builders'
+import { getScaleSteps } from './scaleSteps'
 
 const SETTINGS: PeriodSettings = {
   dayStartHour: 7,
