@@ -11,6 +11,7 @@ import { PreviewDatePicker } from './PreviewDatePicker'
 import type { PreviewSeed } from './previewInterface'
 import { previewWidgetBridge } from './previewWidgetBridge'
 import { createSampleCalendar } from './sampleCalendar'
+import { suppressStrayClicks } from './suppressStrayClicks'
 
 const styles = StyleSheet.create({
   root: { flex: 1 },
@@ -19,6 +20,7 @@ const styles = StyleSheet.create({
 const startPreview = async (seed: PreviewSeed): Promise<void> => {
   const device = seed.device ?? {}
   await emulatePhone(device)
+  suppressStrayClicks()
   if ((await AsyncStorage.getAllKeys()).length === 0) await writeSeedToStorage(AsyncStorage, seed)
 
   const calendar = new FakeCalendarGateway(seed)

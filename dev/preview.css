@@ -116,6 +116,11 @@ textarea:focus {
   outline: 0;
 }
 
+/* React Native breaks a word that is longer than its line. */
+[role='heading'] {
+  min-width: 0;
+}
+
 /* React Native never shrinks a flex item by default. */
 svg {
   flex-shrink: 0;

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { IconButton } from '@/components/IconButton'
 import { Screen } from '@/components/Screen'
 import { HeaderAction, ScreenHeader } from '@/components/ScreenHeader'
+import { useCloseAfterSave } from '@/components/useCloseAfterSave'
 import { useViewSize } from '@/components/useViewSize'
 import { DrawCanvas } from '@/features/drawing/components/DrawCanvas'
 import { DrawControls } from '@/features/drawing/components/DrawControls'
@@ -20,8 +21,8 @@ export const DrawScreen = ({ navigation }: ScreenProps<'Draw'>) => {
   const { platform } = useServices().system
   const period = useSelectedPeriod()
   const [size, handleLayout] = useViewSize()
-  const closeScreen = () => navigation.goBack()
-  const draft = useDrawingDraft(period.mode, closeScreen)
+  const draft = useDrawingDraft(period.mode)
+  useCloseAfterSave(draft.isSaved)
   useRestartBlock()
 
   const choosePreset = (preset: Preset) => {
@@ -32,7 +33,7 @@ export const DrawScreen = ({ navigation }: ScreenProps<'Draw'>) => {
     <Screen>
       <ScreenHeader
         title={`Draw your ${period.mode}`}
-        leading={<HeaderAction label="Cancel" onPress={closeScreen} />}
+        leading={<HeaderAction label="Cancel" onPress={navigation.goBack} />}
         trailing={
           draft.points && (
             <IconButton

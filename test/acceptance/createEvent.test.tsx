@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { trigger } from 'react-native-haptic-feedback'
+import { CLOSE_DELAY_MS } from '@/components/useCloseAfterSave'
 import { androidConventions } from '@/services/device/calendar/platformConventions'
 import { createCalendar, HOME_CALENDAR, NIGHT_SHIFT_HOURS } from '../builders'
 import {
@@ -36,7 +37,7 @@ const enableAllDay = () => fireEvent(screen.getByRole('switch'), 'valueChange', 
 const saveEvent = async (title = 'Dentist') => {
   typeText('Title', title)
   await pressControl('Save')
-  await advanceTime()
+  await advanceTime(CLOSE_DELAY_MS)
 }
 
 const expectButtons = (...names) =>
@@ -209,6 +210,13 @@ describe('saving', () => {
     await saveEvent('Handover')
     expectButtons(/^Wednesday, .*Choose a date$/)
     expect(getDotTitles()).toEqual(['Handover'])
+  })
+
+  test('an all-day event after midnight leaves the current night shift on screen', async () => {
+    await openForm({ now: '2027-02-11T02:10', settings: NIGHT_SHIFT_HOURS })
+    enableAllDay()
+    await saveEvent('Rent')
+    expectButtons(/^Wednesday, .*Choose a date$/, 'Rent, all day on Thursday')
   })
 
   test('a notice reports an event outside the day hours', async () => {

@@ -75,6 +75,19 @@ describe('placement', () => {
     )
   })
 
+  test('a night shift names the weekday of the next date’s all-day event', async () => {
+    await renderApp({
+      settings: { dayStartHour: 18, dayEndHour: 8, endsNextDay: true },
+      events: [
+        createEvent('Bin day', '2027-02-10', '2027-02-11'),
+        createEvent('Rent', '2027-02-11', '2027-02-12'),
+      ],
+    })
+    const [first, second] = screen.getAllByTestId('all-day-chip')
+    expect(first).toHaveTextContent('Bin day')
+    expect(second).toHaveTextContent('RentThu')
+  })
+
   test('an Arabic name is rendered by Text, which joins its letters, and not by SVG', async () => {
     await renderApp({ events: [createEvent('اجتماع', '10:00', '11:00')] })
     expect(queryCanvasElements('event-label')).toMatchObject([

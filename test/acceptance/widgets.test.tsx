@@ -135,7 +135,7 @@ test('a Week widget starts on the chosen weekday', async () => {
 
 test.each([
   [true, '15:00'],
-  [false, '3:00pm'],
+  [false, '3:00p'],
 ])('with uses24HourClock %s in a US region, a widget shows %s', async (uses24HourClock, text) => {
   const events = [createEvent('Call', '15:00', '15:30')]
   await renderSyncedApp({ events, regional: { uses24HourClock, isMonthFirst: true } })

@@ -161,6 +161,14 @@ test('Reverse direction swaps the ends of the line', async ({ page }) => {
   expect(start.x).toBeGreaterThan(end.x)
 })
 
+test('a double tap on Save does not reach the Settings tab underneath', async ({ page }) => {
+  await openPreview(page, { drawings: [] })
+  await startDrawing(page)
+  await getButton(page, 'Ring').click()
+  await getButton(page, 'Save').dblclick()
+  await expect(getButton(page, 'Redraw')).toBeVisible()
+})
+
 test('a saved line is there after a relaunch', async ({ page }) => {
   await openPreview(page, { drawings: [], events: [meeting] })
   await startDrawing(page)

@@ -26,6 +26,21 @@ test('a tap 20 pt from a dot opens its event', async ({ page }) => {
   await expect(page.getByRole('dialog', { name: 'Call' })).toBeVisible()
 })
 
+test('a finger tap on a dot opens a sheet that stays open', async ({ page }) => {
+  await openPreview(page, { events: [call] })
+  await page.getByTestId('event-dot').tap()
+  await page.clock.runFor(2000)
+  await expect(getButton(page, 'Open in Calendar')).toBeInViewport()
+})
+
+test('a tap on the backdrop closes a sheet', async ({ page }) => {
+  await openPreview(page, { events: [call] })
+  await page.getByTestId('event-dot').tap()
+  await expect(getButton(page, 'Open in Calendar')).toBeInViewport()
+  await page.touchscreen.tap(200, 200)
+  await expect(page.getByRole('dialog')).toHaveCount(0)
+})
+
 test('a tap between equally near dots lists both', async ({ page }) => {
   await openPreview(page, {
     events: [createEvent('First', '14:00', '14:00'), createEvent('Second', '15:30', '15:30')],

@@ -5,7 +5,7 @@ import { type FormatOptions, formatTime, getWeekdayName } from '@/utils/dateForm
 export const getDrawingHint = ({ mode, start, end }: Period, options: FormatOptions): string => {
   switch (mode) {
     case 'day':
-      return `It starts at ${formatTime(start, options)} and ends at ${formatTime(end, options)}.`
+      return `It runs from ${formatTime(start, options)} to ${formatTime(end, options)}.`
     case 'week':
       return `It runs from ${getWeekdayName(start)} to ${getWeekdayName(end - 1)}.`
     case 'month':

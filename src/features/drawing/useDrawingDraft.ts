@@ -9,6 +9,7 @@ export interface DrawingDraft {
   /** The normalised line under preview; null while the user is drawing. */
   points: Point[] | null
   error: string | null
+  isSaved: boolean
   startStroke: () => void
   finishStroke: (touchPoints: Point[], canvas: Size) => void
   reverseDraft: () => void
@@ -16,10 +17,11 @@ export interface DrawingDraft {
   saveDraft: () => Promise<void>
 }
 
-export const useDrawingDraft = (mode: Mode, onSaved: () => void): DrawingDraft => {
+export const useDrawingDraft = (mode: Mode): DrawingDraft => {
   const saveDrawing = useDrawingStore(state => state.saveDrawing)
   const [points, setPoints] = useState<Point[] | null>(null)
   const [error, setError] = useState<string | null>(null)
+  const [isSaved, setIsSaved] = useState(false)
   const isSaving = useRef(false)
 
   const showError = (message: string) => {
@@ -30,6 +32,7 @@ export const useDrawingDraft = (mode: Mode, onSaved: () => void): DrawingDraft =
   return {
     points,
     error,
+    isSaved,
     startStroke: () => {
       playHaptic('impact')
       setError(null)
@@ -54,7 +57,7 @@ export const useDrawingDraft = (mode: Mode, onSaved: () => void): DrawingDraft =
       try {
         await saveDrawing(mode, points)
         playHaptic('success')
-        onSaved()
+        setIsSaved(true)
       } catch {
         isSaving.current = false
         showError('Your line couldn’t be saved. Try again.')

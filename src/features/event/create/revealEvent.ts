@@ -3,6 +3,7 @@ import type { AppStores } from '@/store/createAppStores'
 import type { Notice } from '@/store/noticeStore'
 import type { CalendarRef } from '@/types/calendar'
 import { toggleCalendars } from '@/utils/calendarSelection'
+import { toDateKey } from '@/utils/dateKey'
 import { getDateAt, getPeriod } from '@/utils/period'
 import { truncateText } from '@/utils/text'
 import { overlapsRange } from '@/utils/timeRange'
@@ -40,13 +41,18 @@ const getHoursNotice = (stores: AppStores, schedule: Schedule): Notice | null =>
   }
 }
 
+const selectEventDate = (stores: AppStores, schedule: Schedule): void => {
+  const { settings } = stores.settings.getState()
+  const { selectedDate, selectDate } = stores.timeline.getState()
+  if (!schedule.allDay) return selectDate(getDateAt(settings.lastMode, schedule.start, settings))
+  // A night shift shows the all-day events of both of its dates.
+  const shownPeriod = getPeriod(settings.lastMode, selectedDate, settings)
+  if (toDateKey(shownPeriod.end - 1) !== schedule.firstDate) selectDate(schedule.firstDate)
+}
+
 /** Moves the Timeline to a saved event, and shows a notice if the event is hidden there. */
 export const revealEvent = (stores: AppStores, schedule: Schedule, calendar: CalendarRef): void => {
-  const { settings } = stores.settings.getState()
-  const date = schedule.allDay
-    ? schedule.firstDate
-    : getDateAt(settings.lastMode, schedule.start, settings)
-  stores.timeline.getState().selectDate(date)
+  selectEventDate(stores, schedule)
   stores.calendar.getState().refreshCalendars()
 
   const notice = getCalendarNotice(stores, calendar) ?? getHoursNotice(stores, schedule)

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
-import { useEffect } from 'react'
+import { useCloseAfterSave } from '@/components/useCloseAfterSave'
 import type { Confirmation } from '@/services/SystemGateway'
 import { useServices } from '@/store/appContext'
 import type { SaveStatus } from './useSaveEvent'
@@ -22,7 +22,5 @@ export const useFormExit = (isEdited: boolean, saveStatus: SaveStatus): void => 
     if (await system.confirm(DISCARD_CONFIRMATION)) navigation.dispatch(data.action)
   })
 
-  useEffect(() => {
-    if (saveStatus === 'saved') navigation.goBack()
-  }, [navigation, saveStatus])
+  useCloseAfterSave(saveStatus === 'saved')
 }

@@ -9,6 +9,7 @@ import { useColors } from '@/theme/useColors'
 import { useFontScale } from '@/theme/useFontScale'
 import type { TimelineEvent } from '@/types/calendar'
 import type { Period } from '@/types/time'
+import { getWeekdayName } from '@/utils/dateFormat'
 import { formatHiddenCounts, getUnplacedEvents } from '../unplacedEvents'
 
 const CHIP_PADDING = 6
@@ -30,10 +31,13 @@ export const AllDayRow = ({ period, events, onSelectEvents }: AllDayRowProps) =>
   const unplaced = getUnplacedEvents(events, period)
   const hiddenCounts = formatHiddenCounts(unplaced)
 
+  // A night shift touches two dates.
+  const startsOnNextDate = (event: TimelineEvent) => event.start > period.start
+
   const renderChip = ({ item: event }: { item: TimelineEvent }) => (
     <Touchable
       testID="all-day-chip"
-      aria-label={`${event.title}, all day`}
+      aria-label={`${event.title}, all day${startsOnNextDate(event) ? ` on ${getWeekdayName(event.start)}` : ''}`}
       onPress={() => onSelectEvents([event])}
       style={styles.chipButton}>
       <View style={[styles.chip, { backgroundColor: colors.controlFill }]}>
@@ -41,6 +45,11 @@ export const AllDayRow = ({ period, events, onSelectEvents }: AllDayRowProps) =>
         <AppText variant="label" numberOfLines={1} style={styles.title}>
           {event.title}
         </AppText>
+        {startsOnNextDate(event) && (
+          <AppText variant="label" color="textSecondary">
+            {getWeekdayName(event.start).slice(0, 3)}
+          </AppText>
+        )}
       </View>
     </Touchable>
   )

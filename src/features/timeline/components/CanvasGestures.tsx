@@ -53,6 +53,7 @@ export const CanvasGestures = ({
     onActivate: point => {
       const nearest = findNearestPosition(layout.line, point)
       if (nearest.distance > LINE_TOUCH_RADIUS) return
+      hideScrubber()
       playHaptic('impact')
       const time = period.start + nearest.fraction * (period.end - period.start)
       onAddEventAt(roundToNearestMinutes(time, { nearestTo: 15 }).getTime())

@@ -21,7 +21,7 @@ interface DrawPromptProps {
 
 export const DrawPrompt = ({ mode, availableHeight, onDraw }: DrawPromptProps) => {
   const colors = useColors()
-  const hasRoomForIllustration = availableHeight >= FULL_HEIGHT * useFontScale()
+  const showsIllustration = availableHeight >= FULL_HEIGHT * useFontScale()
   const illustration = (
     <View aria-hidden>
       <Svg width={222} height={108}>
@@ -36,7 +36,7 @@ export const DrawPrompt = ({ mode, availableHeight, onDraw }: DrawPromptProps) =
   )
   return (
     <EmptyState
-      illustration={hasRoomForIllustration && illustration}
+      illustration={showsIllustration && illustration}
       title="Draw your line"
       message={`Give your ${mode} a shape of its own. You can redraw it at any time.`}>
       <Button label="Start drawing" onPress={onDraw} />

@@ -21,8 +21,9 @@ export const EventStepper = ({ summary, placedEvents, onSelectEvents }: EventSte
   const regional = useRegionalSettings()
   const [requestedIndex, setRequestedIndex] = useState(0)
   const lastIndex = placedEvents.length - 1
-  if (lastIndex < 0)
-    {return <View accessible role="img" aria-label={summary} style={StyleSheet.absoluteFill} />}
+  if (lastIndex < 0) {
+    return <View accessible role="img" aria-label={summary} style={StyleSheet.absoluteFill} />
+  }
 
   const index = Math.min(requestedIndex, lastIndex)
   const { event } = placedEvents[index]

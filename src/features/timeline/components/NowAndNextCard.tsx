@@ -11,7 +11,9 @@ import { useColors } from '@/theme/useColors'
 import type { Period } from '@/types/time'
 import { getNowAndNext } from '../nowAndNext'
 
-const MIN_WINDOW_WIDTH_WITH_ICON = 360
+/** In a narrower window the card drops its icon and limits its text size, so its words stay whole. */
+const MIN_REGULAR_WIDTH = 360
+const NARROW_MAX_FONT_SCALE = 1.5
 
 interface NowAndNextCardProps {
   period: Period
@@ -21,7 +23,8 @@ interface NowAndNextCardProps {
 
 export const NowAndNextCard = ({ period, rangeEvents, onPress }: NowAndNextCardProps) => {
   const colors = useColors()
-  const hasRoomForIcon = useWindowDimensions().width >= MIN_WINDOW_WIDTH_WITH_ICON
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH
+  const maxScale = isNarrow ? NARROW_MAX_FONT_SCALE : undefined
   const now = useClockStore(state => state.now)
   const { caption, title, color } = getNowAndNext(period, rangeEvents, now)
   const cardProps = {
@@ -30,10 +33,10 @@ export const NowAndNextCard = ({ period, rangeEvents, onPress }: NowAndNextCardP
   }
   const text = (
     <View style={styles.text}>
-      <AppText variant="cardCaption" color="textSecondary" numberOfLines={1}>
+      <AppText variant="cardCaption" color="textSecondary" maxScale={maxScale} numberOfLines={1}>
         {caption}
       </AppText>
-      <AppText variant="subtitle" numberOfLines={1}>
+      <AppText variant="subtitle" maxScale={maxScale} numberOfLines={1}>
         {title}
       </AppText>
     </View>
@@ -56,7 +59,7 @@ export const NowAndNextCard = ({ period, rangeEvents, onPress }: NowAndNextCardP
       {...cardProps}>
       {color && <ColorSwatch shape="bar" color={color} />}
       {text}
-      {hasRoomForIcon && <Icon glyph={List} size={18} color="textSecondary" />}
+      {!isNarrow && <Icon glyph={List} size={18} color="textSecondary" />}
     </Touchable>
   )
 }

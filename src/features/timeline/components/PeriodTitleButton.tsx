@@ -34,6 +34,7 @@ export const PeriodTitleButton = ({ period, rangeEvents, onPress }: PeriodTitleB
   // The title shrinks to fit, at a constant line height, so that the canvas keeps its size.
   const maxScale = Math.min(BAR_MAX_FONT_SCALE, (size?.width ?? Infinity) / measureTitle(title))
   const { lineHeight } = useTextStyle('title', BAR_MAX_FONT_SCALE)
+  const subtitleHeight = useTextStyle('subtitle', BAR_MAX_FONT_SCALE).lineHeight
 
   return (
     <Touchable
@@ -49,11 +50,11 @@ export const PeriodTitleButton = ({ period, rangeEvents, onPress }: PeriodTitleB
         style={{ lineHeight }}>
         {title}
       </AppText>
-      <View style={styles.subtitleRow}>
+      <View style={[styles.subtitleRow, { height: subtitleHeight }]}>
         <AppText
           variant="subtitle"
           color="accent"
-          maxScale={BAR_MAX_FONT_SCALE}
+          maxScale={Math.max(1, maxScale)}
           numberOfLines={1}
           style={styles.subtitle}>
           {subtitle}

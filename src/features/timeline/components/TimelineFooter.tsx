@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { Icon } from '@/components/Icon'
 import { Touchable } from '@/components/Touchable'
-import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, radii, spacing } from '@/theme/metrics'
+import { CONTENT_COLUMN, MIN_TOUCH_SIZE, radii, spacing } from '@/theme/metrics'
 import { BAR_MAX_FONT_SCALE } from '@/theme/typography'
 import { useColors } from '@/theme/useColors'
 import { useIsLargeText } from '@/theme/useFontScale'
@@ -16,7 +16,7 @@ interface TimelineFooterProps extends PropsWithChildren {
   onAddEvent: () => void
 }
 
-/** `children` is the card beside the buttons; at large text sizes the buttons stack to leave it room. */
+/** `children` is the card beside the buttons; at large text sizes the buttons stack to leave it more width. */
 export const TimelineFooter = ({ onRedraw, onAddEvent, children }: TimelineFooterProps) => {
   const colors = useColors()
   const isLargeText = useIsLargeText()
@@ -51,9 +51,7 @@ export const TimelineFooter = ({ onRedraw, onAddEvent, children }: TimelineFoote
 
 const styles = StyleSheet.create({
   footer: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
+    ...CONTENT_COLUMN,
     flexDirection: 'row',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,

@@ -234,3 +234,17 @@ describe('labels', () => {
     expect(layOutDay([createDayEvent(9, 10)], { style }).labels).toEqual([])
   })
 })
+
+test.each([320, 345, 370, 393])(
+  'evenly spread events leave no gap in the bars at a width of %i',
+  width => {
+    const input = createLayoutInput('circle', 'year', 0, 1)
+    const events = Array.from({ length: 6000 }, (_, index) => {
+      const start = input.period.start + (index / 6000) * 365 * DAY_MS
+      return createWorkloadEvent({ id: String(index), start, end: start })
+    })
+    const { bars } = computeTimelineLayout({ ...input, events, viewport: { width, height: 600 } })
+    const gaps = bars.slice(1).map((bar, index) => getDistance(bar.from, bars[index].from))
+    expect(Math.max(...gaps) / Math.min(...gaps)).toBeLessThan(1.5)
+  },
+)

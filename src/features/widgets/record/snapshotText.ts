@@ -53,7 +53,7 @@ export const formatTimeText = (event: TimelineEvent, scene: Scene): string => {
   if (event.start < day.start) return 'Now'
   if (containsTime(day, event.start)) {
     if (event.allDay) return 'Today'
-    return formatTime(event.start, formatOptions).replace(' ', '').toLowerCase()
+    return formatTime(event.start, formatOptions).replace(' AM', 'a').replace(' PM', 'p')
   }
   return event.start - day.start < WEEKDAY_RANGE_MS
     ? getWeekdayName(event.start).slice(0, 3)

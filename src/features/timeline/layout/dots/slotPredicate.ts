@@ -9,6 +9,9 @@ import { isOnLine } from './tails'
 /** Tells whether a stacked dot cannot be centred at a position. */
 export type SlotPredicate = (x: number, y: number) => boolean
 
+/** Thicker boxes around the line would cover the first slot of some stacks. */
+const LINE_BOX_THICKNESS = 2
+
 /** Keeps stacked dots of `radius` off the edges of the viewport, the line and `lineDots`. */
 export const createSlotPredicate = (
   input: TimelineLayoutInput,
@@ -21,7 +24,7 @@ export const createSlotPredicate = (
   grid.fillBox(0, 0, width, radius)
   grid.fillBox(0, height - radius, width, height)
   fillSideMargins(grid, input.viewport, (input.style.sideMargin ?? 0) + radius)
-  fillPolyline(grid, track.line, 0)
+  fillPolyline(grid, track.line, 0, LINE_BOX_THICKNESS)
 
   // Stacks begin closer to a line dot than a grid resolves, so this one only selects exact tests.
   const dotGrid = new OccupancyGrid(input.viewport)

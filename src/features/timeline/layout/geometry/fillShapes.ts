@@ -58,6 +58,7 @@ export const fillPolyline = (
   grid: OccupancyGrid,
   points: readonly Point[],
   radius: number,
+  maxBoxThickness = MAX_BOX_THICKNESS,
 ): void => {
   let index = 0
   while (index < points.length - 1) {
@@ -72,7 +73,7 @@ export const fillPolyline = (
       const nextRight = x > right ? x : right
       const nextTop = y < top ? y : top
       const nextBottom = y > bottom ? y : bottom
-      if (nextRight - nextLeft > MAX_BOX_THICKNESS && nextBottom - nextTop > MAX_BOX_THICKNESS) {
+      if (nextRight - nextLeft > maxBoxThickness && nextBottom - nextTop > maxBoxThickness) {
         break
       }
       left = nextLeft
@@ -82,6 +83,6 @@ export const fillPolyline = (
     }
     if (index > startIndex) {
       grid.fillBox(left - radius, top - radius, right + radius, bottom + radius)
-    } else fillSegment(grid, points[index], points[++index], radius)
+    } else fillSegment(grid, points[index], points[++index], radius, maxBoxThickness)
   }
 }

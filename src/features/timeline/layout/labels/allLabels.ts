@@ -26,6 +26,9 @@ const MAX_FAILURE_COUNT = 80
 /** The number of failed labels that the next attempt places first. */
 const PROMOTED_COUNT = 3
 
+/** This many events in progress may take a crossing leader rather than go unnamed. */
+const MAX_RUNNING_COUNT = 4
+
 /** A retry narrows only the labels of dots within this distance of one that failed. */
 const CROWDED_RADIUS = 50
 
@@ -80,11 +83,15 @@ export function* placeAllLabels(
   const [firstDot] = order
   const labelLimit = dots.length > MAX_RETRIED_COUNT ? getLabelLimit(input) : Infinity
   const upcomingDots = order.filter(dot => dot.event.end > input.priorityTime)
+  const runningDots = upcomingDots
+    .slice(0, MAX_RUNNING_COUNT)
+    .filter(dot => dot.event.start <= input.priorityTime)
 
   const [firstStrategy, ...retryStrategies] = getStrategies(input, track, dots.length)
   const crowdedDots: PlacedEvent[] = []
   const getDotOptions = (dot: PlacedEvent, strategy: LabelOptions): LabelOptions => {
     if (dot === firstDot) return getFirstLabelOptions(strategy)
+    if (runningDots.includes(dot)) return { ...strategy, allowsCrossing: true }
     const isLocal = strategy !== PACKED && firstStrategy !== TIERED
     const isUnaffected =
       isLocal && crowdedDots.every(other => getDistance(dot, other) > CROWDED_RADIUS)
