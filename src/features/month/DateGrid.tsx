@@ -1,7 +1,8 @@
-import { I18nManager, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Calendar, type CalendarProps } from 'react-native-calendars'
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
+import { GestureDetector } from 'react-native-gesture-handler'
 import Animated, { FadeIn } from 'react-native-reanimated'
+import { usePageSwipe } from '@/components/usePageSwipe'
 import { useSettingsStore } from '@/store/appContext'
 import { spacing } from '@/theme/metrics'
 import { REPOSITION_DURATION_MS } from '@/theme/motion'
@@ -35,15 +36,12 @@ export const DateGrid = ({ firstDate, onSelectDate, onShiftMonth }: DateGridProp
   const height = MAX_WEEK_COUNT * useDayMetrics().height
 
   // `enableSwipeMonths` uses PanResponder, which the sheet's native pan gesture cancels.
-  const swipeGesture = usePanGesture({
+  const swipeGesture = usePageSwipe({
     testID: 'month-swipe',
-    runOnJS: true,
     activeOffsetX: [-SWIPE_SLOP, SWIPE_SLOP],
     failOffsetY: [-2 * SWIPE_SLOP, 2 * SWIPE_SLOP],
-    onDeactivate: ({ translationX, canceled }) => {
-      if (canceled || Math.abs(translationX) < MIN_SWIPE_DISTANCE) return
-      onShiftMonth(Math.sign(translationX) * (I18nManager.isRTL ? 1 : -1))
-    },
+    minSwipeDistance: MIN_SWIPE_DISTANCE,
+    onShift: onShiftMonth,
   })
 
   return (

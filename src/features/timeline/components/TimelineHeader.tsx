@@ -1,11 +1,12 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
-import { I18nManager, StyleSheet, View } from 'react-native'
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
+import { StyleSheet, View } from 'react-native'
+import { GestureDetector } from 'react-native-gesture-handler'
 import { AppText } from '@/components/AppText'
 import { IconButton } from '@/components/IconButton'
 import { SegmentedControl } from '@/components/SegmentedControl'
 import { Touchable } from '@/components/Touchable'
+import { usePageSwipe } from '@/components/usePageSwipe'
 import { useClockStore, useSettingsStore, useTimelineStore } from '@/store/appContext'
 import type { RangeEvents } from '@/store/useRangeEvents'
 import { radii, spacing } from '@/theme/metrics'
@@ -44,14 +45,10 @@ export const TimelineHeader = ({ period, rangeEvents, onChooseDate }: TimelineHe
   const updateSettings = useSettingsStore(state => state.updateSettings)
   const shiftPeriod = useTimelineStore(state => state.shiftPeriod)
 
-  const swipe = usePanGesture({
-    runOnJS: true,
+  const swipe = usePageSwipe({
     activeOffsetX: [-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE],
-    onDeactivate: ({ translationX, canceled }) => {
-      if (canceled || Math.abs(translationX) < MIN_SWIPE_DISTANCE) return
-      const isForward = I18nManager.isRTL ? translationX > 0 : translationX < 0
-      shiftPeriod(isForward ? 1 : -1)
-    },
+    minSwipeDistance: MIN_SWIPE_DISTANCE,
+    onShift: shiftPeriod,
   })
 
   return (
