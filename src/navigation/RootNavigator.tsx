@@ -2,7 +2,7 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
-  useNavigationContainerRef,
+  type NavigationContainerRefWithCurrent,
 } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useEffect, type ReactElement } from 'react'
@@ -19,7 +19,6 @@ import { startSystemSync } from '@/store/startSystemSync'
 import { useTimeZoneRestart } from '@/store/timeZoneRestart'
 import type { RootRoutes } from '@/types/navigation'
 import { TabLayout } from './TabLayout'
-import { useTimelineLinks } from './useTimelineLinks'
 
 const Stack = createNativeStackNavigator<RootRoutes>()
 
@@ -27,20 +26,22 @@ const renderTabLayout = ({ children }: { children: ReactElement }) => (
   <TabLayout>{children}</TabLayout>
 )
 
-export const RootNavigator = () => {
+interface RootNavigatorProps {
+  navigationRef: NavigationContainerRefWithCurrent<RootRoutes>
+}
+
+export const RootNavigator = ({ navigationRef }: RootNavigatorProps) => {
   const services = useServices()
   const stores = useAppStores()
-  const navigation = useNavigationContainerRef<RootRoutes>()
   const theme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme
   const initialRouteName = stores.settings.getState().settings.onboarded ? 'Timeline' : 'Onboarding'
 
   useEffect(() => startSystemSync(stores, services.calendar), [stores, services])
-  useTimelineLinks(navigation)
   useTimeZoneRestart()
   useWidgetSync()
 
   return (
-    <NavigationContainer ref={navigation} theme={theme}>
+    <NavigationContainer ref={navigationRef} theme={theme}>
       <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         <Stack.Group

@@ -5,9 +5,6 @@ import { useAppStores } from '@/store/appContext'
 import type { RootRoutes } from '@/types/navigation'
 import { isAppLink, parseLinkMode } from './timelineLink'
 
-/** The system keeps reporting the launch link, but a remount after an error must not reopen it. */
-const storesWithLaunchLink = new WeakSet<object>()
-
 /** Opens the Timeline on the current period for the launch link and each later link. */
 export const useTimelineLinks = (
   navigation: NavigationContainerRefWithCurrent<RootRoutes>,
@@ -22,8 +19,7 @@ export const useTimelineLinks = (
         navigation.dispatch(StackActions.popTo('Timeline', { linkOpenedAt: Date.now() }))
       }
     }
-    if (!storesWithLaunchLink.has(timeline)) Linking.getInitialURL().then(openLink)
-    storesWithLaunchLink.add(timeline)
+    Linking.getInitialURL().then(openLink)
     const subscription = Linking.addEventListener('url', ({ url }) => openLink(url))
     return () => subscription.remove()
   }, [navigation, settings, timeline])

@@ -73,19 +73,32 @@ describe('storage', () => {
   })
 })
 
-test('the error boundary leads back to the Timeline', async () => {
-  await renderApp()
-  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {})
-  const computeLayout = jest
-    .spyOn(timelineLayout, 'computeTimelineLayout')
-    .mockImplementation(() => {
-      throw new Error('Layout failed')
-    })
-  await pressControl('Year')
-  computeLayout.mockRestore()
-  consoleError.mockRestore()
-  await pressControl('Try again')
-  expectTitle('Wednesday')
+describe('the error boundary', () => {
+  const recoverFromRenderError = async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {})
+    const computeLayout = jest
+      .spyOn(timelineLayout, 'computeTimelineLayout')
+      .mockImplementation(() => {
+        throw new Error('Layout failed')
+      })
+    await pressControl('Year')
+    computeLayout.mockRestore()
+    consoleError.mockRestore()
+    await pressControl('Try again')
+  }
+
+  test('leads back to the Timeline', async () => {
+    await renderApp()
+    await recoverFromRenderError()
+    expectTitle('Wednesday')
+  })
+
+  test('does not read the launch link again', async () => {
+    await renderApp()
+    jest.mocked(Linking.getInitialURL).mockClear()
+    await recoverFromRenderError()
+    expect(Linking.getInitialURL).not.toHaveBeenCalled()
+  })
 })
 
 describe('time', () => {
