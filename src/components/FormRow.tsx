@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { PropsWithChildren, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { ROW_HEIGHT, spacing } from '@/theme/metrics'
+import { CARD_ROW, spacing } from '@/theme/metrics'
 import { AppText } from './AppText'
 import { Icon } from './Icon'
 import { Touchable } from './Touchable'
@@ -49,14 +49,7 @@ export const FormRow = ({ label, detail, value, leading, onPress, children }: Fo
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: ROW_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: spacing.md,
-    paddingVertical: 2,
-  },
+  row: { ...CARD_ROW, paddingVertical: 2 },
   body: {
     flex: 1,
     flexDirection: 'row',

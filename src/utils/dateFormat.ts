@@ -30,6 +30,9 @@ export const WEEKDAY_NAMES: Record<Weekday, string> = {
 export const getWeekdayName = (time: number | Date): string =>
   WEEKDAY_NAMES[new Date(time).getDay() as Weekday]
 
+/** Returns "Mon" to "Sun". */
+export const getShortWeekdayName = (time: number | Date): string => getWeekdayName(time).slice(0, 3)
+
 export const formatDate = (time: number | Date, style: DateStyle, options: FormatOptions): string =>
   format(time, DATE_PATTERNS[style][options.isMonthFirst ? 1 : 0])
 

@@ -20,7 +20,7 @@ export const getPolylineLength = (points: readonly Point[]): number => {
   return length
 }
 
-const interpolatePoint = (from: Point, to: Point, ratio: number): Point => {
+export const interpolatePoint = (from: Point, to: Point, ratio: number): Point => {
   'worklet'
   return { x: from.x + (to.x - from.x) * ratio, y: from.y + (to.y - from.y) * ratio }
 }

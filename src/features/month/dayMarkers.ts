@@ -1,7 +1,7 @@
 import { getDaysInMonth } from 'date-fns/getDaysInMonth'
 import type { TimelineEvent } from '@/types/calendar'
 import type { DateKey, TimeRange } from '@/types/time'
-import { addDaysToDateKey, parseDateKey } from '@/utils/dateKey'
+import { addDaysToDateKey, getDateRange, parseDateKey } from '@/utils/dateKey'
 import { overlapsRange } from '@/utils/timeRange'
 
 const MAX_DOT_COUNT = 3
@@ -16,8 +16,7 @@ export interface DayMarker extends TimeRange {
 const createEmptyMarkers = (firstDate: DateKey): DayMarker[] =>
   Array.from({ length: getDaysInMonth(parseDateKey(firstDate)) }, (_, dayIndex) => {
     const date = addDaysToDateKey(firstDate, dayIndex)
-    const start = parseDateKey(date).getTime()
-    return { date, start, end: parseDateKey(date, 24).getTime(), eventCount: 0, dotColors: [] }
+    return { date, ...getDateRange(date), eventCount: 0, dotColors: [] }
   })
 
 /** On a full day, a new colour replaces a repeated one, so that one calendar cannot hide the rest. */

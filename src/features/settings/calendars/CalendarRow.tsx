@@ -9,7 +9,7 @@ import { Icon, type IconGlyph } from '@/components/Icon'
 import { Touchable } from '@/components/Touchable'
 import { lightColors, type ColorName } from '@/theme/colors'
 import { getVisibleColor } from '@/theme/contrast'
-import { radii, ROW_HEIGHT, spacing } from '@/theme/metrics'
+import { radii, CARD_ROW, spacing } from '@/theme/metrics'
 import { BAR_MAX_FONT_SCALE } from '@/theme/typography'
 import { useColors } from '@/theme/useColors'
 import { useFontScale, useTextStyle } from '@/theme/useFontScale'
@@ -111,14 +111,7 @@ export const CalendarRow = memo(
 )
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: ROW_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-  },
+  row: { ...CARD_ROW, paddingVertical: spacing.sm },
   checkboxFrame: { pointerEvents: 'none' },
   checkbox: { borderRadius: radii.pill },
   body: { flex: 1 },

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native'
-import { radii, ROW_HEIGHT, spacing } from '@/theme/metrics'
+import { radii, CARD_ROW } from '@/theme/metrics'
 import { useColors } from '@/theme/useColors'
 import { Section } from '../components/Section'
 
@@ -20,13 +20,7 @@ export const ChecklistSkeleton = () => {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    height: ROW_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: spacing.md,
-  },
+  row: CARD_ROW,
   checkbox: { width: 22, height: 22, borderRadius: radii.pill },
   title: { height: 12, borderRadius: radii.pill },
 })

@@ -29,7 +29,6 @@ export const LineLayer = ({ layout, elapsedFraction }: LineLayerProps) => {
       />
       {elapsedFraction < 1 && (
         <StrokePath
-          testID="remaining-line"
           d={toSvgPath(slicePolyline(line, elapsedFraction, 1))}
           stroke={colors.lineRemaining}
           strokeWidth={lineWidth}

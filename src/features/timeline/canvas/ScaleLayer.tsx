@@ -24,7 +24,6 @@ export const ScaleLabels = ({ marks }: ScaleProps) =>
   marks.map(({ text, textRect }, index) => (
     <AppText
       key={index}
-      testID="scale-label"
       variant="caption"
       color="textSecondary"
       isCentered

@@ -1,4 +1,5 @@
 import type { Point } from '@/types/geometry'
+import { interpolatePoint } from '@/utils/polyline'
 
 /** How a picture enters: over the same line, from another mode's line, or drawing itself in. */
 export type Transition =
@@ -13,8 +14,5 @@ export const interpolateLines = (
   progress: number,
 ): Point[] => {
   'worklet'
-  return to.map(({ x, y }, index) => ({
-    x: from[index].x + (x - from[index].x) * progress,
-    y: from[index].y + (y - from[index].y) * progress,
-  }))
+  return to.map((point, index) => interpolatePoint(from[index], point, progress))
 }

@@ -9,7 +9,7 @@ import { useColors } from '@/theme/useColors'
 import { useFontScale } from '@/theme/useFontScale'
 import type { TimelineEvent } from '@/types/calendar'
 import type { Period } from '@/types/time'
-import { getWeekdayName } from '@/utils/dateFormat'
+import { getShortWeekdayName, getWeekdayName } from '@/utils/dateFormat'
 import { formatHiddenCounts, getUnplacedEvents } from '../unplacedEvents'
 
 const CHIP_PADDING = 6
@@ -47,7 +47,7 @@ export const AllDayRow = ({ period, events, onSelectEvents }: AllDayRowProps) =>
         </AppText>
         {startsOnNextDate(event) && (
           <AppText variant="label" color="textSecondary">
-            {getWeekdayName(event.start).slice(0, 3)}
+            {getShortWeekdayName(event.start)}
           </AppText>
         )}
       </View>

@@ -7,7 +7,7 @@ import {
   type WidgetFallback,
   type WidgetRecord,
 } from '@/types/widget'
-import { addDaysToDateKey, parseDateKey, toDateKey } from '@/utils/dateKey'
+import { getDateRange, toDateKey } from '@/utils/dateKey'
 import { getPeriodAt } from '@/utils/period'
 import type { Steps } from '@/utils/steps'
 import { overlapsRange } from '@/utils/timeRange'
@@ -30,14 +30,8 @@ const MAX_SNAPSHOT_COUNT = 150
 /** Instants have no fractional seconds; rounding down could end a snapshot before it starts. */
 const roundUpToSecond = (time: number): number => Math.ceil(time / 1000) * 1000
 
-const getDay = (period: Period, time: number): TimeRange => {
-  if (period.mode === 'day') return period.extent
-  const date = toDateKey(time)
-  return {
-    start: parseDateKey(date).getTime(),
-    end: parseDateKey(addDaysToDateKey(date, 1)).getTime(),
-  }
-}
+const getDay = (period: Period, time: number): TimeRange =>
+  period.mode === 'day' ? period.extent : getDateRange(toDateKey(time))
 
 /** Returns the events of the day or, in the longer modes, of the period from `day` on. */
 const getCandidates = (

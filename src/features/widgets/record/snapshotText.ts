@@ -6,7 +6,7 @@ import {
   formatDateRange,
   type FormatOptions,
   formatTime,
-  getWeekdayName,
+  getShortWeekdayName,
 } from '@/utils/dateFormat'
 import { getNoon } from '@/utils/dateKey'
 import { containsTime, DAY_MS } from '@/utils/timeRange'
@@ -24,7 +24,7 @@ export const formatPeriodName = (period: Period, options: FormatOptions): string
   const date = getNoon(period.date)
   switch (period.mode) {
     case 'day':
-      return `${getWeekdayName(date).slice(0, 3)} ${date.getDate()}`
+      return `${getShortWeekdayName(date)} ${date.getDate()}`
     case 'week':
       return formatDateRange(period.start, period.end - 1, options, '–')
     case 'month':
@@ -56,7 +56,7 @@ export const formatTimeText = (event: TimelineEvent, scene: Scene): string => {
     return formatTime(event.start, formatOptions).replace(' AM', 'a').replace(' PM', 'p')
   }
   return event.start - day.start < WEEKDAY_RANGE_MS
-    ? getWeekdayName(event.start).slice(0, 3)
+    ? getShortWeekdayName(event.start)
     : formatDate(event.start, 'shortDayMonth', formatOptions)
 }
 

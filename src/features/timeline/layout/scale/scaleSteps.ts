@@ -5,7 +5,7 @@ import {
   formatDate,
   type FormatOptions,
   formatTwelveHour,
-  getWeekdayName,
+  getShortWeekdayName,
 } from '@/utils/dateFormat'
 import { HOUR_MS } from '@/utils/timeRange'
 
@@ -53,7 +53,7 @@ const SCALE_UNITS: Record<Mode, ScaleUnit> = {
     minSpacing: 3,
     getDate: getDayAfter,
     getOrdinal: (_, index) => index,
-    formatText: date => getWeekdayName(date).slice(0, 3),
+    formatText: getShortWeekdayName,
   },
   month: {
     strides: [7, 14],
